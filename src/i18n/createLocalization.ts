@@ -1,0 +1,50 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/ja.js';
+
+import { createInstance } from 'i18next';
+import type { Catalog, SimulationType } from '../types/simulation';
+import type { Language, StringTree, Translate } from '../types/translation';
+import { type AppStrings, en } from './strings/en';
+import { ja } from './strings/ja';
+
+const APP_NAMESPACE = 'app';
+const APP_STRINGS = { en, ja };
+
+export interface Localization {
+  readonly language: Language;
+  readonly translate: Translate<AppStrings>;
+  readonly simulationTranslators: Readonly<Record<SimulationType, Translate>>;
+}
+
+export function resolveLanguage(languageTag: string): Language {
+  return /^ja(?:$|[-_])/i.test(languageTag) ? 'ja' : 'en';
+}
+
+export function createLocalization(language: Language, catalog: Catalog): Localization {
+  const simulationStrings = Object.fromEntries(catalog.map(({ type, strings }) => [type, strings[language]]));
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: false,
+    initAsync: false,
+    resources: { [language]: { [APP_NAMESPACE]: APP_STRINGS[language], ...simulationStrings } },
+    // Values are shown in Text components, never parsed as markup.
+    interpolation: { escapeValue: false },
+    saveMissing: true,
+    missingKeyHandler: (_languages, namespace, key) =>
+      console.error(`Missing ${language} string ${namespace}:${key}`),
+  });
+
+  function createTranslator<Strings = StringTree>(namespace: string): Translate<Strings> {
+    return (key, values) =>
+      i18n.t(key as string, { ns: namespace, count: values?.count as number | undefined, replace: values });
+  }
+
+  return {
+    language,
+    translate: createTranslator<AppStrings>(APP_NAMESPACE),
+    simulationTranslators: Object.fromEntries(catalog.map(({ type }) => [type, createTranslator(type)])),
+  };
+}

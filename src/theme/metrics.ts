@@ -1,0 +1,11 @@
+export const CARD_RADIUS = 16;
+export const CARD_PADDING = 14;
+export const PANEL_PADDING = 12;
+export const PANEL_GAP = 8;
+export const SHEET_PADDING = 20;
+export const TOUCH_TARGET_SIZE = 44;
+export const PILL_RADIUS = TOUCH_TARGET_SIZE / 2;
+export const MINIMUM_FONT_SIZE = 11;
+export const PRESENTATION_FONT_SIZE = 20;
+/** System font scale above which side-by-side text is stacked. */
+export const LARGE_FONT_SCALE = 1.3;
