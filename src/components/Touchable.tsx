@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A button that dims while it is pressed or disabled. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.38 } });

@@ -1,0 +1,67 @@
+import { compareStructural } from 'mobx';
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native-svg';
+import { usePalette } from '../../theme/theme';
+import { estimateTextWidth } from '../estimateTextWidth';
+import type { AxisTick } from './axes';
+import { type Plot, projectX, projectY } from './plot';
+
+const LABEL_GAP = 6;
+
+function isAtRightEdge({ xAxis }: Plot, value: number): boolean {
+  return value >= xAxis.maximum;
+}
+
+/** Omits each label that would touch its right neighbor. The last label, which has the unit, always stays. */
+function selectFittingTicks(plot: Plot): AxisTick[] {
+  let freeRight = Infinity;
+  return [...plot.xAxis.ticks].reverse().filter(({ value, label }) => {
+    const width = estimateTextWidth(label, plot.fontSize);
+    const right = projectX(plot, value) + (isAtRightEdge(plot, value) ? 0 : width / 2);
+    const fits = right <= freeRight;
+    if (fits) {
+      freeRight = right - width - LABEL_GAP;
+    }
+    return fits;
+  });
+}
+
+/** The tick labels of every pane's vertical axis, and of the shared horizontal axis. */
+export const AxisLabels = memo(function AxisLabels({
+  plots,
+}: {
+  readonly plots: readonly Plot[];
+}): ReactElement {
+  const lastPlot = plots[plots.length - 1];
+  const { bounds, fontSize } = lastPlot;
+  const textProps = { fontSize, fill: usePalette().onSurfaceVariant };
+  const baselineY = bounds.y + bounds.height + LABEL_GAP + fontSize;
+  return (
+    <>
+      {plots.map((plot) =>
+        plot.yAxis.ticks.map(({ value, label }, index) => (
+          <Text
+            key={index}
+            x={bounds.x - LABEL_GAP}
+            y={projectY(plot, value) + 0.35 * fontSize}
+            textAnchor="end"
+            {...textProps}
+          >
+            {label}
+          </Text>
+        )),
+      )}
+      {selectFittingTicks(lastPlot).map(({ value, label }, index) => (
+        <Text
+          key={index}
+          x={projectX(lastPlot, value)}
+          y={baselineY}
+          textAnchor={isAtRightEdge(lastPlot, value) ? 'end' : 'middle'}
+          {...textProps}
+        >
+          {label}
+        </Text>
+      ))}
+    </>
+  );
+}, compareStructural);

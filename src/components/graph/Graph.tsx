@@ -1,0 +1,143 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { CARD_PADDING } from '../../theme/metrics';
+import { usePalette } from '../../theme/theme';
+import type { ColorName } from '../../types/palette';
+import { AppText } from '../AppText';
+import { useCardWidth, useMinimumFontSize } from '../layoutContexts';
+import { PanelCard } from '../PanelCard';
+import type { Axis } from './axes';
+import { AxisLabels } from './AxisLabels';
+import { GraphCursorArea } from './GraphCursorArea';
+import { createTracePath, type Plot, projectY, sampleFunction } from './plot';
+import { CURVE_OPACITY, CURVE_STROKE_WIDTH, SettledChart } from './SettledChart';
+
+// In multiples of the font size.
+const LABEL_WIDTH = 3.1;
+const TOP_MARGIN = 0.9;
+const PANE_GAP = 1.7;
+const BOTTOM_MARGIN = 1.9;
+/** In points: room for the live point on the right edge. */
+const RIGHT_MARGIN = 6;
+
+/** A faint curve across the whole horizontal axis, which changes only with the parameters. */
+export interface GraphCurve {
+  readonly color: ColorName;
+  readonly computeY: (x: number) => number;
+}
+
+export interface GraphPane {
+  readonly yAxis: Axis;
+  readonly height: number;
+  readonly curves?: readonly GraphCurve[];
+}
+
+interface GraphProps {
+  /** Names the vertical axis and its unit. */
+  readonly title: string;
+  /** Shown opposite the title. */
+  readonly headerAccessory?: ReactNode;
+  readonly accessibilityLabel: string;
+  readonly xAxis: Axis;
+  /** Stacked from top to bottom over the one horizontal axis. */
+  readonly panes: readonly GraphPane[];
+  /** Pass `store.isGestureActive`. While true, a light layer draws the curves in place of the chart. */
+  readonly isChanging: boolean;
+  /** Number of intervals at which each curve is sampled. */
+  readonly curveIntervalCount?: number;
+  /** Returns the SVG elements that change every frame, as `observer` components. There is one plot for each pane. */
+  readonly renderOverlay: (plots: readonly Plot[]) => ReactNode;
+  readonly onCursorChange?: (x: number | undefined) => void;
+}
+
+function layOutPlots({ xAxis, panes }: GraphProps, width: number, fontSize: number): Plot[] {
+  const x = LABEL_WIDTH * fontSize;
+  let nextY = TOP_MARGIN * fontSize;
+  return panes.map(({ yAxis, height }) => {
+    // Enlarged labels need more height than the pane asks for.
+    const labelsHeight = (yAxis.ticks.length - 1) * 1.2 * fontSize;
+    const bounds = { x, y: nextY, width: width - x - RIGHT_MARGIN, height: Math.max(height, labelsHeight) };
+    nextY += bounds.height + PANE_GAP * fontSize;
+    return { bounds, xAxis, yAxis, fontSize };
+  });
+}
+
+/** A card with labeled axes, settled curves and a live overlay, each in its own `Svg`. */
+export function Graph(props: GraphProps): ReactElement {
+  const {
+    title,
+    headerAccessory,
+    accessibilityLabel,
+    xAxis,
+    panes,
+    isChanging,
+    curveIntervalCount = 60,
+    renderOverlay,
+    onCursorChange,
+  } = props;
+  const palette = usePalette();
+  const fontSize = useMinimumFontSize();
+  const width = useCardWidth() - 2 * CARD_PADDING;
+  const plots = layOutPlots(props, width, fontSize);
+  const [firstBounds, lastBounds] = [plots[0].bounds, plots[plots.length - 1].bounds];
+  const bottom = lastBounds.y + lastBounds.height;
+  const size = { width, height: bottom + BOTTOM_MARGIN * fontSize };
+  const curves = plots.flatMap((plot, index) =>
+    (panes[index].curves ?? []).map(({ color, computeY }) => ({
+      plot,
+      color,
+      points: sampleFunction(computeY, xAxis.minimum, xAxis.maximum, curveIntervalCount),
+    })),
+  );
+  const [settledCurves, changingCurves] = isChanging ? [[], curves] : [curves, []];
+
+  return (
+    <PanelCard style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {title}
+        </AppText>
+        {headerAccessory}
+      </View>
+      <View accessible role="img" aria-label={accessibilityLabel} testID="graph" style={size}>
+        <SettledChart
+          bounds={{ ...firstBounds, height: bottom - firstBounds.y }}
+          gridLineYs={plots.flatMap((plot) => plot.yAxis.ticks.map(({ value }) => projectY(plot, value)))}
+          curves={settledCurves.map(({ plot, color, points }) => ({
+            color,
+            screenYs: points.map(({ y }) => projectY(plot, y)),
+          }))}
+        />
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          <AxisLabels plots={plots} />
+          {changingCurves.map(({ plot, color, points }, index) => (
+            <Path
+              key={index}
+              d={createTracePath(plot, points)}
+              fill="none"
+              stroke={palette[color]}
+              strokeWidth={CURVE_STROKE_WIDTH}
+              strokeOpacity={CURVE_OPACITY}
+            />
+          ))}
+        </Svg>
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          {renderOverlay(plots)}
+        </Svg>
+        {onCursorChange && <GraphCursorArea plot={plots[0]} onCursorChange={onCursorChange} />}
+      </View>
+    </PanelCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
+import { usePalette } from '../../theme/theme';
+import type { Point } from '../../types/geometry';
+import type { ColorName } from '../../types/palette';
+import { createTracePath, type Plot, projectX, projectY } from './plot';
+
+interface OverlayProps {
+  readonly plot: Plot;
+  readonly color: ColorName;
+}
+
+interface GraphTraceProps extends OverlayProps {
+  /** Data points in ascending x. */
+  readonly points: readonly Point[];
+  /** Shades the area between the trace and y = 0. */
+  readonly isFilled?: boolean;
+}
+
+export function GraphTrace({ plot, color, points, isFilled }: GraphTraceProps): ReactElement | null {
+  const stroke = usePalette()[color];
+  if (points.length === 0) {
+    return null;
+  }
+  const path = createTracePath(plot, points);
+  return (
+    <>
+      {isFilled && (
+        <Path
+          d={`${path}V${projectY(plot, 0)}H${projectX(plot, points[0].x)}Z`}
+          fill={stroke}
+          fillOpacity={0.14}
+        />
+      )}
+      <Path
+        d={path}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={2.25}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  );
+}
+
+/** A dot at a data point. */
+export function GraphPoint({ plot, color, x, y }: OverlayProps & Point): ReactElement {
+  const palette = usePalette();
+  return (
+    <Circle
+      cx={projectX(plot, x)}
+      cy={projectY(plot, y)}
+      r={4.5}
+      fill={palette[color]}
+      stroke={palette.surface}
+      strokeWidth={1.5}
+    />
+  );
+}
+
+/** Dashed lines across the pane: vertical at the data value `x`, horizontal at the data value `y`. */
+export function GraphMarker({ plot, color, x, y }: OverlayProps & Partial<Point>): ReactElement {
+  const { bounds } = plot;
+  const verticalLine = x === undefined ? '' : `M${projectX(plot, x)} ${bounds.y}v${bounds.height}`;
+  const horizontalLine = y === undefined ? '' : `M${bounds.x} ${projectY(plot, y)}h${bounds.width}`;
+  return (
+    <Path
+      d={verticalLine + horizontalLine}
+      fill="none"
+      stroke={usePalette()[color]}
+      strokeWidth={1}
+      strokeDasharray="3 3"
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { LARGE_FONT_SCALE, MINIMUM_FONT_SIZE } from '../theme/metrics';
+
+/** The width of a card in the enclosing panel, known before layout so that SVG content renders once. */
+export const CardWidthContext = createContext(0);
+
+/** Presentation mode raises this. */
+export const MinimumFontSizeContext = createContext(MINIMUM_FONT_SIZE);
+
+export function useCardWidth(): number {
+  return useContext(CardWidthContext);
+}
+
+export function useMinimumFontSize(): number {
+  return useContext(MinimumFontSizeContext);
+}
+
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}

@@ -1,0 +1,46 @@
+import type { Point } from '../types/geometry';
+
+/** Rounds to a tenth of a unit for path text. A non-finite coordinate would throw in the native path parser. */
+export function roundCoordinate(coordinate: number): number {
+  return Math.round(coordinate * 10) / 10;
+}
+
+export function formatPoint({ x, y }: Point): string {
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+}
+
+export function createPolylinePath(points: readonly Point[]): string {
+  return points.length === 0 ? '' : `M${points.map(formatPoint).join('L')}`;
+}
+
+/** Returns a subpath that a round-capped stroke draws as a disc, so that many dots share one node. */
+export function createDotPath(center: Point): string {
+  return `M${formatPoint(center)}h.1`;
+}
+
+/** Returns a subpath for a stroked plus or minus sign. */
+export function createSignPath({ x, y }: Point, sign: 1 | -1, armLength: number): string {
+  const length = roundCoordinate(2 * armLength);
+  const horizontalArm = `M${formatPoint({ x: x - armLength, y })}h${length}`;
+  return sign === 1 ? `${horizontalArm}M${formatPoint({ x, y: y - armLength })}v${length}` : horizontalArm;
+}
+
+/** Returns a subpath for a filled arrowhead. `angle` is its direction on screen, clockwise from +x. */
+export function createArrowheadPath(tip: Point, angle: number, length: number): string {
+  const [directionX, directionY] = [length * Math.cos(angle), length * Math.sin(angle)];
+  const getVertex = (back: number, side: number): Point => ({
+    x: tip.x - back * directionX - side * directionY,
+    y: tip.y - back * directionY + side * directionX,
+  });
+  return `${createPolylinePath([tip, getVertex(1, 0.45), getVertex(0.78, 0), getVertex(1, -0.45)])}Z`;
+}
+
+/** Returns a subpath for an arrow that is both stroked and filled, or nothing if it is too short to see. */
+export function createArrowPath(start: Point, end: Point, headLength: number): string {
+  const length = Math.hypot(end.x - start.x, end.y - start.y);
+  if (length < 1) {
+    return '';
+  }
+  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  return createPolylinePath([start, end]) + createArrowheadPath(end, angle, Math.min(headLength, length));
+}
