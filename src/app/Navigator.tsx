@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslate } from '../i18n/localizationContext';
+import { ExplanationScreen } from '../screens/explanation/ExplanationScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import type { RouteParameters } from '../screens/routes';
+import { SimulationScreen } from '../screens/simulation/SimulationScreen';
+import { useAppStores } from '../stores/AppStores';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/theme';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+/** iOS 26 makes the back swipe full-screen, which would cancel drags on the canvas and on sliders. */
+const SIMULATION_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
+export const Navigator = observer(function Navigator(): ReactElement {
+  const { services, device } = useAppStores();
+  const { explanationOptions, Frame } = services.sheetPresentation;
+  const translate = useTranslate();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          title: translate('appName'),
+          animation: device.isMotionReduced ? 'fade' : 'default',
+        }}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Simulation" component={SimulationScreen} options={SIMULATION_OPTIONS} />
+        <Stack.Group
+          screenOptions={{ contentStyle: { backgroundColor: theme.palette.surface } }}
+          screenLayout={({ children }) => <Frame>{children}</Frame>}
+        >
+          <Stack.Screen name="Explanation" component={ExplanationScreen} options={explanationOptions} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

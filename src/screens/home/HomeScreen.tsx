@@ -1,0 +1,88 @@
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import { type ReactElement, useCallback } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { useTranslate } from '../../i18n/localizationContext';
+import { useAppStores } from '../../stores/AppStores';
+import type { SimulationType } from '../../types/simulation';
+import { useAppNavigation } from '../routes';
+import { BannerAd } from './BannerAd';
+import { SimulationCard } from './SimulationCard';
+
+const MARGIN = 16;
+const GAP = 12;
+const MINIMUM_CARD_WIDTH = 134;
+/** Ten cards fill whole rows of five or two. Three columns keep the pictures large on an upright tablet. */
+const COLUMN_COUNTS = [5, 3, 2, 1];
+
+export function HomeScreen(): ReactElement {
+  const stores = useAppStores();
+  const translate = useTranslate();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+
+  const gridWidth = frame.width - insets.left - insets.right - 2 * MARGIN;
+  const getCardWidth = (columnCount: number): number =>
+    Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount);
+  const maximumColumnCount = frame.width > frame.height ? 5 : 3;
+  const columnCount =
+    COLUMN_COUNTS.find(
+      (count) =>
+        count <= maximumColumnCount && getCardWidth(count) >= MINIMUM_CARD_WIDTH * Math.max(1, fontScale),
+    ) ?? 1;
+  const sidePadding = { paddingLeft: insets.left + MARGIN, paddingRight: insets.right + MARGIN };
+
+  const openSimulation = useCallback(
+    (type: SimulationType) => {
+      stores.openSimulation(type);
+      navigation.navigate('Simulation');
+    },
+    [stores, navigation],
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={[styles.header, sidePadding]}>
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.title, frame.width < 360 && styles.compactTitle]}
+        >
+          {translate('appName')}
+        </AppText>
+        <IconButton
+          icon={SettingsIcon}
+          label={translate('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="open-settings"
+        />
+      </View>
+      <ScrollView
+        contentContainerStyle={[styles.grid, sidePadding, { paddingBottom: insets.bottom + MARGIN }]}
+      >
+        {stores.catalog.map((definition) => (
+          <SimulationCard
+            key={definition.type}
+            definition={definition}
+            width={getCardWidth(columnCount)}
+            onOpen={openSimulation}
+          />
+        ))}
+      </ScrollView>
+      <BannerAd />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, marginRight: -10 },
+  title: { flex: 1, letterSpacing: -0.4 },
+  compactTitle: { fontSize: 22 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, paddingTop: 2 },
+});

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type RouteParameters = {
+  Home: undefined;
+  Simulation: undefined;
+  Explanation: undefined;
+  Presets: undefined;
+  Settings: undefined;
+  Licenses: undefined;
+  License: { packageName: string };
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParameters> {
+  return useNavigation();
+}

@@ -1,0 +1,44 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { StatusBar } from 'react-native';
+import { MinimumFontSizeContext } from '../../components/layoutContexts';
+import { useSimulationTranslate } from '../../i18n/localizationContext';
+import { useAppStores } from '../../stores/AppStores';
+import { PRESENTATION_FONT_SIZE } from '../../theme/metrics';
+import { LiveFormula } from './LiveFormula';
+import { PresentationSlider } from './PresentationSlider';
+import { PresentationToolbar } from './PresentationToolbar';
+import type { SimulationStoreProps } from './simulationContext';
+import { SimulationLayout } from './SimulationLayout';
+
+/** The projector layout: large text, one slider, and the display kept on. */
+export function PresentationView({
+  store,
+  onExit,
+}: SimulationStoreProps & { readonly onExit: () => void }): ReactElement {
+  const { services } = useAppStores();
+  const translate = useSimulationTranslate(store.type);
+  const { PresentationPanel } = store.definition;
+
+  // The system's back action leaves presentation mode, not the simulation.
+  usePreventRemove(true, onExit);
+  useEffect(() => {
+    services.setKeepAwake(true);
+    return () => services.setKeepAwake(false);
+  }, [services]);
+
+  return (
+    <MinimumFontSizeContext value={PRESENTATION_FONT_SIZE}>
+      <StatusBar hidden />
+      <SimulationLayout
+        store={store}
+        isPresenting
+        toolbar={<PresentationToolbar store={store} onExit={onExit} />}
+      >
+        <LiveFormula store={store} />
+        {PresentationPanel && <PresentationPanel store={store} translate={translate} />}
+        <PresentationSlider store={store} />
+      </SimulationLayout>
+    </MinimumFontSizeContext>
+  );
+}

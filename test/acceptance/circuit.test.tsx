@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceFrame,
+  advanceTime,
+  getReadout,
+  launchSimulation,
+  press,
+  typeParameter,
+} from '../support/appDriver';
+
+function getParticlePath() {
+  return screen.getByTestId('wire-particles').props.d;
+}
+
+/** Returns the x of one particle on the straight part of the top wire. */
+function getTopWirePosition() {
+  const xs = Array.from(getParticlePath().matchAll(/M([\d.]+) 52h/g), ([, x]) => Number(x));
+  return xs.find((x) => x > 150);
+}
+
+/** Returns the apparent step of the top wire's particles in one frame: the nearest match among evenly spaced particles. */
+async function measureApparentStep(framesPerSecond) {
+  const spacing = 26;
+  const initialX = getTopWirePosition();
+  await advanceTime(1 / framesPerSecond, framesPerSecond);
+  const displacement = getTopWirePosition() - initialX;
+  return displacement - spacing * Math.round(displacement / spacing);
+}
+
+test('acceptance 4: 12 V across 100 Ω reads 0.12 A', async () => {
+  await launchSimulation('circuit');
+
+  expect(getReadout('current')).toBe('0.12 A');
+});
+
+test('acceptance 4: the particles stop at 0 V', async () => {
+  await launchSimulation('circuit');
+  await typeParameter('voltage', '0');
+  const initialPath = getParticlePath();
+
+  await advanceTime(0.3);
+
+  expect(getParticlePath()).toBe(initialPath);
+});
+
+test('12 V across 1000 Ω reads 12 mA', async () => {
+  await launchSimulation('circuit');
+
+  await typeParameter('resistance', '1000');
+
+  expect(getReadout('current')).toBe('12 mA');
+});
+
+test('the conventional current moves away from the positive terminal', async () => {
+  await launchSimulation('circuit');
+
+  expect(await measureApparentStep(60)).toBeGreaterThan(0);
+});
+
+test('electrons move toward the positive terminal', async () => {
+  await launchSimulation('circuit');
+  await press('choice-flowConvention-electrons');
+
+  expect(await measureApparentStep(60)).toBeLessThan(0);
+});
+
+test('twice the current moves the particles twice as fast', async () => {
+  await launchSimulation('circuit');
+  const initialStep = await measureApparentStep(20);
+
+  await typeParameter('voltage', '24');
+
+  expect(await measureApparentStep(20)).toBeCloseTo(2 * initialStep, 0);
+});
+
+test('24 V across 1 Ω does not appear to stop or reverse at 30 fps', async () => {
+  await launchSimulation('circuit');
+  await typeParameter('voltage', '24');
+  await typeParameter('resistance', '1');
+  await advanceFrame();
+
+  for (let frame = 0; frame < 10; frame++) {
+    expect(await measureApparentStep(30)).toBeGreaterThan(5);
+  }
+});
