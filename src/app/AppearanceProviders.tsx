@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { createLocalization } from '../i18n/createLocalization';
 import { LocalizationContext } from '../i18n/localizationContext';
@@ -23,7 +23,6 @@ export const AppearanceProviders = observer(function AppearanceProviders({
   return (
     <ThemeContext value={theme}>
       <LocalizationContext value={localization}>
-        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
         <PaperProvider theme={paperTheme}>{children}</PaperProvider>
       </LocalizationContext>
     </ThemeContext>

@@ -8,7 +8,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslate } from '../i18n/localizationContext';
 import { ExplanationScreen } from '../screens/explanation/ExplanationScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { PresetsScreen } from '../screens/presets/PresetsScreen';
 import type { RouteParameters } from '../screens/routes';
+import { LicenseScreen } from '../screens/settings/LicenseScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SimulationScreen } from '../screens/simulation/SimulationScreen';
 import { useAppStores } from '../stores/AppStores';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -21,7 +25,7 @@ const SIMULATION_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnab
 
 export const Navigator = observer(function Navigator(): ReactElement {
   const { services, device } = useAppStores();
-  const { explanationOptions, Frame } = services.sheetPresentation;
+  const { explanationOptions, presetsOptions, Frame } = services.sheetPresentation;
   const translate = useTranslate();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -30,6 +34,8 @@ export const Navigator = observer(function Navigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // On iOS, react-native-screens gives the status bar to the top screen, so the StatusBar component has no effect.
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
           title: translate('appName'),
           animation: device.isMotionReduced ? 'fade' : 'default',
         }}
@@ -41,7 +47,11 @@ export const Navigator = observer(function Navigator(): ReactElement {
           screenLayout={({ children }) => <Frame>{children}</Frame>}
         >
           <Stack.Screen name="Explanation" component={ExplanationScreen} options={explanationOptions} />
+          <Stack.Screen name="Presets" component={PresetsScreen} options={presetsOptions} />
         </Stack.Group>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

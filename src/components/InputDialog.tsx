@@ -3,6 +3,7 @@ import { type KeyboardTypeOptions, StyleSheet, TextInput, View } from 'react-nat
 import { useTheme } from '../theme/theme';
 import { AppDialog, type AppDialogProps } from './AppDialog';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 interface InputDialogProps extends AppDialogProps {
   readonly fieldLabel: string;
@@ -62,11 +63,7 @@ export function InputDialog(props: PropsWithChildren<InputDialogProps>): ReactEl
           {suffix ? <AppText color="onSurfaceVariant">{suffix}</AppText> : null}
         </View>
       </View>
-      {errorMessage && (
-        <AppText role="alert" aria-live="polite" variant="label" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage && <ErrorText message={errorMessage} />}
       {children}
       <AppText variant="caption" color="onSurfaceVariant">
         {hint}

@@ -15,6 +15,7 @@ const APP_STRINGS = { en, ja };
 export interface Localization {
   readonly language: Language;
   readonly translate: Translate<AppStrings>;
+  readonly formatDate: (date: Date) => string;
   readonly simulationTranslators: Readonly<Record<SimulationType, Translate>>;
 }
 
@@ -42,9 +43,11 @@ export function createLocalization(language: Language, catalog: Catalog): Locali
       i18n.t(key as string, { ns: namespace, count: values?.count as number | undefined, replace: values });
   }
 
+  const dateFormat = new Intl.DateTimeFormat(language, { year: 'numeric', month: 'short', day: 'numeric' });
   return {
     language,
     translate: createTranslator<AppStrings>(APP_NAMESPACE),
+    formatDate: (date) => dateFormat.format(date),
     simulationTranslators: Object.fromEntries(catalog.map(({ type }) => [type, createTranslator(type)])),
   };
 }

@@ -8,7 +8,7 @@ export type RouteParameters = {
   Presets: undefined;
   Settings: undefined;
   Licenses: undefined;
-  License: { packageName: string };
+  License: { packageIndex: number };
 };
 
 export function useAppNavigation(): NativeStackNavigationProp<RouteParameters> {

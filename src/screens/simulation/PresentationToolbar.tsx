@@ -30,7 +30,7 @@ export const PresentationToolbar = observer(function PresentationToolbar(
   }
 
   const summary = hasPresets
-    ? translate('presentation.presetCount', { count: presets.length })
+    ? translate('presets.count', { count: presets.length })
     : translate('presentation.noPresets');
   return (
     <View style={styles.toolbar}>

@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { StatusBar } from 'react-native';
 import { MinimumFontSizeContext } from '../../components/layoutContexts';
 import { useSimulationTranslate } from '../../i18n/localizationContext';
 import { useAppStores } from '../../stores/AppStores';
 import { PRESENTATION_FONT_SIZE } from '../../theme/metrics';
+import { useAppNavigation } from '../routes';
 import { LiveFormula } from './LiveFormula';
 import { PresentationSlider } from './PresentationSlider';
 import { PresentationToolbar } from './PresentationToolbar';
@@ -18,18 +18,22 @@ export function PresentationView({
 }: SimulationStoreProps & { readonly onExit: () => void }): ReactElement {
   const { services } = useAppStores();
   const translate = useSimulationTranslate(store.type);
+  const navigation = useAppNavigation();
   const { PresentationPanel } = store.definition;
 
   // The system's back action leaves presentation mode, not the simulation.
   usePreventRemove(true, onExit);
   useEffect(() => {
-    services.setKeepAwake(true);
-    return () => services.setKeepAwake(false);
-  }, [services]);
+    function setProjectorMode(isEnabled: boolean): void {
+      services.setKeepAwake(isEnabled);
+      navigation.setOptions({ statusBarHidden: isEnabled, autoHideHomeIndicator: isEnabled });
+    }
+    setProjectorMode(true);
+    return () => setProjectorMode(false);
+  }, [services, navigation]);
 
   return (
     <MinimumFontSizeContext value={PRESENTATION_FONT_SIZE}>
-      <StatusBar hidden />
       <SimulationLayout
         store={store}
         isPresenting

@@ -1,0 +1,12 @@
+import generatedLicenses from './licenses.generated.json';
+
+export interface LicensedPackage {
+  readonly name: string;
+  readonly version: string;
+  /** SPDX identifier. */
+  readonly license: string;
+  readonly text: string;
+}
+
+/** Written by `npm run generate:licenses`. */
+export const LICENSED_PACKAGES: readonly LicensedPackage[] = generatedLicenses;
