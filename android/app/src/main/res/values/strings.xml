@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ElectromagnetismLab</string>
+    <string name="app_name">Electromagnetism Lab</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">電磁気ラボ</string>
+</resources>
