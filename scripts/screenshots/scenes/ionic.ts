@@ -1,0 +1,3 @@
+import { createStandardScenes, type Scene } from '../scene';
+
+export const SCENES: Scene[] = createStandardScenes('ionic', 'concentrated');
