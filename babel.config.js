@@ -6,4 +6,6 @@ module.exports = {
     // @formatjs/intl-pluralrules uses static class blocks.
     '@babel/plugin-transform-class-static-block',
   ],
+  // Bundles only the Paper components that the app imports.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { PILL_RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/theme';
-import { useIsLargeText } from './layoutContexts';
+import { useIsLargeText, useMinimumFontSize } from './layoutContexts';
+
+const FONT_SIZE = 13;
 
 interface SegmentedControlProps<Value> {
   /** Names the control for screen readers. */
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string | number>(
 ): ReactElement {
   const { label, options, value, onChange, testIDPrefix } = props;
   const palette = usePalette();
+  const fontSize = Math.max(FONT_SIZE, useMinimumFontSize());
   const isStacked = useIsLargeText();
   return (
     <SegmentedButtons
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string | number>(
         testID: `${testIDPrefix}-${option.value}`,
         checkedColor: palette.onPrimary,
         uncheckedColor: palette.onSurfaceVariant,
-        labelStyle: styles.label,
+        labelStyle: [styles.label, { fontSize, lineHeight: Math.max(20, 1.3 * fontSize) }],
         style: [
           styles.segment,
           isStacked && styles.stackedSegment,
@@ -61,5 +64,5 @@ const styles = StyleSheet.create({
   },
   stackedSegment: { flexGrow: 0, flexBasis: 'auto' },
   // The padding raises Paper's 38 pt button to 44 pt; the margin reclaims its 16 pt side padding for long labels.
-  label: { paddingVertical: 3, marginHorizontal: -14, maxWidth: 400, fontSize: 13, fontWeight: '600' },
+  label: { paddingVertical: 3, marginHorizontal: -14, maxWidth: 400, fontWeight: '600' },
 });

@@ -92,3 +92,16 @@ export function getReadout(name) {
 export function getParameterText(name) {
   return getLabel(`parameter-${name}`).split(/: |：/).at(-1);
 }
+
+/** Types a name into the open name dialog and confirms it. */
+export async function submitPresetName(name) {
+  await fireEvent.changeText(screen.getByTestId('preset-name-input'), name);
+  await press('dialog-confirm');
+}
+
+/** Saves the open simulation as a preset, and leaves the Presets modal open. */
+export async function savePreset(name) {
+  await press('open-presets');
+  await press('save-preset');
+  await submitPresetName(name);
+}

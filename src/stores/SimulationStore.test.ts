@@ -1,0 +1,78 @@
+import { circuit } from '../simulations/circuit';
+import { SimulationStore } from './SimulationStore';
+
+let store;
+
+beforeEach(() => {
+  store = new SimulationStore(circuit);
+});
+
+test('clamps a parameter to its range', () => {
+  store.setParameter('voltage', 99);
+
+  expect(store.parameters.voltage).toBe(24);
+});
+
+test('setting the present value is not an edit', () => {
+  store.setParameter('voltage', 12);
+
+  expect(store.canUndo).toBe(false);
+});
+
+test('one gesture is one undo step', () => {
+  store.beginGesture();
+  [13, 14, 15].forEach((voltage) => store.setParameter('voltage', voltage));
+  store.endGesture();
+
+  store.undo();
+
+  expect([store.parameters.voltage, store.canUndo]).toEqual([12, false]);
+});
+
+test.each([
+  ['a reset', () => store.reset()],
+  ['an example', () => store.loadExample('flashlight')],
+])('undo restores the state before %s', (_, replaceState) => {
+  store.setParameter('voltage', 5);
+  store.advanceFrame(0.2);
+  const expectedState = store.captureState();
+  replaceState();
+
+  store.undo();
+
+  expect(store.captureState()).toEqual(expectedState);
+});
+
+test('a loaded state leaves a paused simulation paused', () => {
+  store.setPaused(true);
+
+  store.loadExample('flashlight');
+
+  expect(store.isPaused).toBe(true);
+});
+
+test('4× speed advances four simulated seconds for each real one', () => {
+  store.cycleSpeed();
+
+  store.advanceFrame(0.25);
+
+  expect(store.elapsedSeconds).toBe(1);
+});
+
+test('a step advances the model and pauses', () => {
+  store.stepForward();
+
+  expect([store.sampledState.elapsedSeconds, store.isPaused]).toEqual([0.05, true]);
+});
+
+test('text is sampled ten times a second', () => {
+  const samples = new Set();
+
+  for (let frame = 0; frame < 60; frame++) {
+    store.advanceFrame(1 / 60);
+    samples.add(store.sampledState.elapsedSeconds);
+  }
+
+  samples.delete(0);
+  expect(samples.size).toBe(10);
+});
