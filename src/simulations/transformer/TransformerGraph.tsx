@@ -1,0 +1,160 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { type Axis, createAxis, useAxisLimit } from '../../components/graph/axes';
+import { Graph } from '../../components/graph/Graph';
+import { GraphTrace } from '../../components/graph/overlays';
+import { createTracePath, type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
+import { formatQuantity } from '../../i18n/formatQuantity';
+import { selectValue } from '../../stores/selectValue';
+import { usePalette } from '../../theme/theme';
+import type { Point } from '../../types/geometry';
+import {
+  computePeakFlux,
+  computePeakVoltage,
+  computeWindings,
+  WINDING_NAMES,
+  type WindingName,
+} from './model';
+import type { TransformerParameters } from './parameters';
+import type { TransformerProps } from './types';
+import { computeCursorTime, createWaveforms, type Waveform } from './waveforms';
+
+/** Both curves have the color of voltage, so the primary is dashed. */
+const PRIMARY_DASHES = '5 4';
+const [BASE_SAMPLE_COUNT, SAMPLES_PER_CYCLE] = [36, 12];
+const CURSOR_DOT_RADIUS = 3.5;
+const PANE_HEIGHTS = { voltage: 92, flux: 44 };
+const SWATCH_SIZE = { width: 23, height: 4 };
+
+interface OverlayProps {
+  readonly parameters: TransformerParameters;
+  readonly voltagePlot: Plot;
+  readonly fluxPlot: Plot | undefined;
+}
+
+function Traces({ parameters, voltagePlot, fluxPlot }: OverlayProps): ReactElement {
+  const waveforms = createWaveforms(parameters);
+  const duration = voltagePlot.xAxis.maximum;
+  const sampleCount = BASE_SAMPLE_COUNT + Math.ceil(SAMPLES_PER_CYCLE * duration * parameters.frequency);
+  const sampleWaveform = (waveform: Waveform): Point[] => sampleFunction(waveform, 0, duration, sampleCount);
+  return (
+    <>
+      <GraphTrace plot={voltagePlot} color="voltage" points={sampleWaveform(waveforms.secondary)} isFilled />
+      <Path
+        d={createTracePath(voltagePlot, sampleWaveform(waveforms.primary))}
+        fill="none"
+        stroke={usePalette().voltage}
+        strokeWidth={1.75}
+        strokeDasharray={PRIMARY_DASHES}
+      />
+      {fluxPlot && (
+        <GraphTrace plot={fluxPlot} color="flux" points={sampleWaveform(waveforms.flux)} isFilled />
+      )}
+    </>
+  );
+}
+
+/** The instant that the canvas shows. The line and its dots are one path, so that a frame changes one node. */
+const Cursor = observer(function Cursor({
+  store,
+  parameters,
+  voltagePlot,
+  fluxPlot,
+}: OverlayProps & Pick<TransformerProps, 'store'>): ReactElement {
+  const palette = usePalette();
+  const waveforms = createWaveforms(parameters);
+  const time = computeCursorTime(store.model.phase, parameters.frequency, voltagePlot.xAxis.maximum);
+  const x = projectX(voltagePlot, time);
+  const dotYs = [
+    ...WINDING_NAMES.map((name) => projectY(voltagePlot, waveforms[name](time))),
+    ...(fluxPlot ? [projectY(fluxPlot, waveforms.flux(time))] : []),
+  ];
+  const radius = CURSOR_DOT_RADIUS;
+  const arc = `a${radius} ${radius} 0 0 0`;
+  const dots = dotYs.map((y) => `M${x} ${y - radius}${arc} 0 ${2 * radius}${arc} 0 ${-2 * radius}Z`);
+  const { y, height } = (fluxPlot ?? voltagePlot).bounds;
+  return (
+    <Path
+      d={`M${x} ${voltagePlot.bounds.y}V${y + height}${dots.join('')}`}
+      fill={palette.onSurface}
+      stroke={palette.onSurface}
+      testID="graph-cursor"
+    />
+  );
+});
+
+const LegendEntry = observer(function LegendEntry({
+  store,
+  translate,
+  windingName,
+}: TransformerProps & { readonly windingName: WindingName }): ReactElement {
+  const peak = selectValue(() =>
+    formatQuantity(computePeakVoltage(computeWindings(store.sampledState.parameters)[windingName]), 'V'),
+  );
+  return (
+    <View style={styles.legendEntry}>
+      <Svg {...SWATCH_SIZE}>
+        <Path
+          d={`M0 ${SWATCH_SIZE.height / 2}h${SWATCH_SIZE.width}`}
+          stroke={usePalette().voltage}
+          strokeWidth={2}
+          strokeDasharray={windingName === 'primary' ? PRIMARY_DASHES : undefined}
+        />
+      </Svg>
+      <AppText variant="caption" color="voltage">
+        {translate(`graph.${windingName}`, { peak })}
+      </AppText>
+    </View>
+  );
+});
+
+function useSymmetricAxis(peak: number, unit: string): Axis {
+  const limit = useAxisLimit(peak);
+  return createAxis({ minimum: -limit, maximum: limit, unit });
+}
+
+/** v₁(t) and v₂(t) on one axis and, with `hasFluxPane`, Φ(t) below them. */
+export const TransformerGraph = observer(function TransformerGraph({
+  hasFluxPane = false,
+  ...props
+}: TransformerProps & { readonly hasFluxPane?: boolean }): ReactElement {
+  const { store, translate } = props;
+  const { parameters } = store;
+  const peakVoltages = Object.values(computeWindings(parameters)).map(computePeakVoltage);
+  const voltageAxis = useSymmetricAxis(Math.max(...peakVoltages), 'V');
+  const fluxAxis = useSymmetricAxis(computePeakFlux(parameters), 'Wb');
+  const duration = useAxisLimit(1 / parameters.frequency);
+  const kind = hasFluxPane ? 'withFlux' : 'voltageOnly';
+  return (
+    <Graph
+      title={translate(`graph.${kind}.title`, { voltageUnit: voltageAxis.unit, fluxUnit: fluxAxis.unit })}
+      headerAccessory={
+        <View style={styles.legend}>
+          <LegendEntry {...props} windingName="primary" />
+          <LegendEntry {...props} windingName="secondary" />
+        </View>
+      }
+      accessibilityLabel={translate(`graph.${kind}.description`)}
+      xAxis={createAxis({ maximum: duration, unit: 's', intervalCount: 4, labelsUnit: true })}
+      panes={[
+        { yAxis: voltageAxis, height: PANE_HEIGHTS.voltage },
+        ...(hasFluxPane ? [{ yAxis: fluxAxis, height: PANE_HEIGHTS.flux }] : []),
+      ]}
+      isChanging={store.isGestureActive}
+      renderOverlay={([voltagePlot, fluxPlot]) => (
+        <>
+          <Traces parameters={parameters} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
+          <Cursor store={store} parameters={parameters} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
+        </>
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  legend: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, paddingVertical: 4 },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+});
