@@ -1,0 +1,67 @@
+import Link from 'lucide-react-native/icons/link';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { ChipRow } from '../../components/Chip';
+import { ParameterToggle } from '../../components/parameters/ParameterToggle';
+import { SliderCard } from '../../components/parameters/SliderCard';
+import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
+import { formatNumber, splitQuantity } from '../../i18n/formatQuantity';
+import { selectValue } from '../../stores/selectValue';
+import { computeIntensity, computePeriod, computeWaveSpeed } from './model';
+import type { WaveProps } from './types';
+
+function getReadouts({ store, translate }: WaveProps): Readout[] {
+  const { parameters } = store.sampledState;
+  return [
+    {
+      name: 'waveSpeed',
+      label: translate('variables.speed.name'),
+      number: formatNumber(computeWaveSpeed(parameters)),
+      unit: translate('units.speed'),
+    },
+    {
+      name: 'period',
+      label: translate('variables.period.name'),
+      ...splitQuantity(computePeriod(parameters), 's'),
+    },
+    {
+      name: 'intensity',
+      label: translate('variables.intensity.name'),
+      color: 'current',
+      number: formatNumber(computeIntensity(parameters)),
+      unit: '',
+    },
+  ];
+}
+
+/** The formula above these tiles already gives the speed. */
+export function WavePresentationPanel(props: WaveProps): ReactElement {
+  return <ReadoutGrid getReadouts={() => getReadouts(props).filter(({ name }) => name !== 'waveSpeed')} />;
+}
+
+const CouplingCaption = observer(function CouplingCaption({ store, translate }: WaveProps): ReactElement {
+  const isVacuum = selectValue(() => store.parameters.isVacuum);
+  return (
+    <AppText variant="caption" color="onSurfaceVariant">
+      {translate(isVacuum ? 'coupling.vacuum' : 'coupling.independent')}
+    </AppText>
+  );
+});
+
+export function WavePanel(props: WaveProps): ReactElement {
+  const { store } = props;
+  return (
+    <>
+      <SliderCard store={store} />
+      <ChipRow>
+        <ParameterToggle store={store} name="showsElectricField" />
+        <ParameterToggle store={store} name="showsMagneticField" />
+        <ParameterToggle store={store} name="showsPoyntingVector" />
+        <ParameterToggle store={store} name="isVacuum" icon={Link} />
+      </ChipRow>
+      <CouplingCaption {...props} />
+      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { SimulationContext, SimulationViewProps } from '../../types/simulation';
+import type { WaveModel } from './model';
+import type { WaveParameters } from './parameters';
+import type { WaveStrings } from './strings/en';
+
+export type WaveProps = SimulationViewProps<WaveParameters, WaveModel, WaveStrings>;
+export type WaveContext = SimulationContext<WaveParameters, WaveModel, WaveStrings>;
