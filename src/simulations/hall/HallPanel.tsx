@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { SliderCard } from '../../components/parameters/SliderCard';
+import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
+import { splitQuantity, splitScientific } from '../../i18n/formatQuantity';
+import { HallChoices } from './HallChoices';
+import { computeDriftVelocity, computeHallCoefficient, computeHallField, computeHallVoltage } from './model';
+import type { HallProps } from './types';
+
+function getReadouts({ store, translate }: HallProps): Readout[] {
+  const { parameters } = store.sampledState;
+  return [
+    {
+      name: 'hallVoltage',
+      label: translate('variables.hallVoltage.name'),
+      color: 'voltage',
+      ...splitQuantity(computeHallVoltage(parameters), 'V'),
+    },
+    {
+      name: 'hallCoefficient',
+      label: translate('variables.hallCoefficient.name'),
+      ...splitScientific(computeHallCoefficient(parameters), 'm³/C'),
+    },
+    {
+      name: 'driftVelocity',
+      label: translate('variables.driftVelocity.name'),
+      ...splitQuantity(computeDriftVelocity(parameters), 'm/s'),
+    },
+    {
+      name: 'hallField',
+      label: translate('variables.hallField.name'),
+      color: 'positive',
+      ...splitQuantity(computeHallField(parameters), 'V/m'),
+    },
+  ];
+}
+
+export function HallPanel(props: HallProps): ReactElement {
+  return (
+    <>
+      <HallChoices {...props} />
+      <SliderCard store={props.store} />
+      <ReadoutGrid getReadouts={() => getReadouts(props)} maximumColumnCount={2} />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { SimulationContext, SimulationViewProps } from '../../types/simulation';
+import type { HallModel } from './carrierMotion';
+import type { HallParameters } from './parameters';
+import type { HallStrings } from './strings/en';
+
+export type HallProps = SimulationViewProps<HallParameters, HallModel, HallStrings>;
+export type HallContext = SimulationContext<HallParameters, HallModel, HallStrings>;
