@@ -1,0 +1,142 @@
+import { observer } from 'mobx-react-lite';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path } from 'react-native-svg';
+import { CanvasLayer } from '../../drawing/CanvasLayer';
+import { MathLabel, TextLabel, useLabelFontSize } from '../../drawing/labels';
+import { createArrowheadPath } from '../../drawing/paths';
+import { type CoilGeometry, getCoilPoint } from '../../drawing/symbols/Coil';
+import { useViewport } from '../../drawing/viewport';
+import { computeLogarithmicFraction, createIndices } from '../../physics/scalars';
+import { selectValue } from '../../stores/selectValue';
+import { usePalette } from '../../theme/theme';
+import type { Point } from '../../types/geometry';
+import { getInducedPoles } from './faraday';
+import { CAPTION_Y, COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './layout';
+import { getEmf } from './model';
+import type { Pole } from './parameters';
+import type { InductionProps } from './types';
+
+/** The sign of the current. */
+type Direction = 1 | -1;
+
+const BOUNDS = { x: 100, y: 116, width: 200, height: 172 };
+const MAXIMUM_ARROW_COUNT = 5;
+const ARROW_LENGTH = 13;
+/** Where the arrows are on a loop's near half, which spans 0 to 0.5: above the magnet. */
+const ARROW_PHASE = 0.135;
+const TANGENT_PHASE_STEP = 0.001;
+const LEAD_ARROW_Y = (METER_BOUNDS.y + METER_BOUNDS.height + COIL_CENTER.y - COIL_RADIUS) / 2 + 2;
+/** The range of EMF, in volts, over which the marks go from invisible to opaque. */
+const [FAINTEST_EMF, OPAQUE_EMF] = [1e-4, 0.03];
+
+function createCenteredArrowhead(center: Point, angle: number): string {
+  const offset = ARROW_LENGTH / 2;
+  const tip = { x: center.x + offset * Math.cos(angle), y: center.y + offset * Math.sin(angle) };
+  return createArrowheadPath(tip, angle, ARROW_LENGTH);
+}
+
+/** A positive current runs along the wire from the coil's first loop to its last. */
+function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
+  const stride = Math.ceil(coil.loopCount / MAXIMUM_ARROW_COUNT);
+  const firstIndex = Math.floor(((coil.loopCount - 1) % stride) / 2);
+  return createIndices(coil.loopCount)
+    .filter((loopIndex) => loopIndex % stride === firstIndex)
+    .map((loopIndex) => {
+      const center = getCoilPoint(coil, loopIndex + ARROW_PHASE);
+      const ahead = getCoilPoint(coil, loopIndex + ARROW_PHASE + direction * TANGENT_PHASE_STEP);
+      return createCenteredArrowhead(center, Math.atan2(ahead.y - center.y, ahead.x - center.x));
+    })
+    .join('');
+}
+
+/** A positive current comes down the left lead and goes up the right one. */
+function createLeadArrows(direction: Direction): string {
+  const leftLeadAngle = (direction * Math.PI) / 2;
+  return (
+    createCenteredArrowhead({ x: COIL_CENTER.x - COIL_LENGTH / 2, y: LEAD_ARROW_Y }, leftLeadAngle) +
+    createCenteredArrowhead({ x: COIL_CENTER.x + COIL_LENGTH / 2, y: LEAD_ARROW_Y }, -leftLeadAngle)
+  );
+}
+
+function CurrentArrows({ path, testID }: { readonly path: string; readonly testID: string }): ReactElement {
+  const { current, glow, canvas } = usePalette();
+  return (
+    <>
+      <Path d={path} fill={canvas} stroke={canvas} strokeWidth={4.5} strokeLinejoin="round" />
+      <Path d={path} fill={glow} stroke={current} strokeLinejoin="round" testID={testID} />
+    </>
+  );
+}
+
+function PoleBadge({ x, pole }: { readonly x: number; readonly pole: Pole }): ReactElement {
+  const palette = usePalette();
+  const fontSize = useLabelFontSize(15);
+  const color = pole === 'north' ? 'positive' : 'negative';
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={CAPTION_Y}
+        r={fontSize / 2 + 6}
+        fill={palette.surface}
+        stroke={palette[color]}
+        strokeWidth={1.5}
+      />
+      <TextLabel
+        x={x}
+        y={CAPTION_Y}
+        text={pole === 'north' ? 'N' : 'S'}
+        color={color}
+        fontSize={fontSize}
+        isBold
+      />
+    </>
+  );
+}
+
+interface DirectionProps extends InductionProps {
+  readonly direction: Direction;
+}
+
+/** Shows its children only while the current has `direction`, and more faintly for a weak current. */
+const DirectionFade = observer(function DirectionFade(
+  props: PropsWithChildren<Omit<DirectionProps, 'translate'>>,
+): ReactElement {
+  const { store, direction, children } = props;
+  const opacity = selectValue(() =>
+    computeLogarithmicFraction(direction * getEmf(store), FAINTEST_EMF, OPAQUE_EMF),
+  );
+  return (
+    <View
+      testID={direction === 1 ? 'positive-current' : 'negative-current'}
+      style={[styles.overlay, { opacity }]}
+    >
+      {children}
+    </View>
+  );
+});
+
+/** The current's arrows and the induced poles for one direction. They are drawn once and faded as a `View`. */
+export const InducedCurrent = memo(function InducedCurrent(
+  props: DirectionProps & { readonly coil: CoilGeometry },
+): ReactElement {
+  const { store, translate, direction, coil } = props;
+  const { isPresenting } = useViewport();
+  const poles = getInducedPoles(direction);
+  const poleOffset = isPresenting ? 78 : 54;
+  return (
+    <DirectionFade store={store} direction={direction}>
+      <CanvasLayer bounds={BOUNDS}>
+        <CurrentArrows path={createWindingArrows(coil, direction)} testID="winding-arrows" />
+        <CurrentArrows path={createLeadArrows(direction)} testID="lead-arrows" />
+        <MathLabel x={COIL_CENTER.x + COIL_LENGTH / 2 + 20} y={LEAD_ARROW_Y} source="I" color="current" />
+        <PoleBadge x={COIL_CENTER.x - poleOffset} pole={poles.left} />
+        <TextLabel x={COIL_CENTER.x} y={CAPTION_Y} text={translate('canvas.induced')} />
+        <PoleBadge x={COIL_CENTER.x + poleOffset} pole={poles.right} />
+      </CanvasLayer>
+    </DirectionFade>
+  );
+});
+
+const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
