@@ -1,0 +1,87 @@
+import { memo, type ReactElement, useId } from 'react';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { TextLabel } from '../../drawing/labels';
+import { createPolylinePath } from '../../drawing/paths';
+import { usePalette } from '../../theme/theme';
+import { POLE } from './dimensions';
+import { createFieldArrowheadPath, createFieldLinePath, createFieldLines } from './fieldLines';
+import { useMaterials } from './materials';
+import { projectPoint } from './perspective';
+
+export const FIELD_LINE_WIDTH = 1.2;
+
+const [LIGHT, SHADOW] = ['#FFFFFF', '#000000'];
+
+/** `side` is −1 for the pole on the left and 1 for the pole on the right. */
+function PolePiece({ side }: { readonly side: -1 | 1 }): ReactElement {
+  const palette = usePalette();
+  const gradientId = useId();
+  const [inner, outer] = [side * POLE.innerX, side * POLE.outerX];
+  const [top, bottom, front, back] = [POLE.halfHeight, -POLE.halfHeight, POLE.halfDepth, -POLE.halfDepth];
+  const createFacePath = (...vertices: [number, number, number][]): string =>
+    `${createPolylinePath(vertices.map(([x, y, z]) => projectPoint({ x, y, z })))}Z`;
+  const frontFace = createFacePath(
+    [inner, top, front],
+    [outer, top, front],
+    [outer, bottom, front],
+    [inner, bottom, front],
+  );
+  const topFace = createFacePath(
+    [inner, top, front],
+    [outer, top, front],
+    [outer, top, back],
+    [inner, top, back],
+  );
+  const innerFace = createFacePath(
+    [inner, top, front],
+    [inner, top, back],
+    [inner, bottom, back],
+    [inner, bottom, front],
+  );
+  const color = side < 0 ? palette.positiveFill : palette.negativeFill;
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={SHADOW} stopOpacity={0} />
+          <Stop offset={1} stopColor={SHADOW} stopOpacity={0.24} />
+        </LinearGradient>
+      </Defs>
+      <Path
+        d={frontFace + topFace + innerFace}
+        fill={color}
+        stroke={color}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+      <Path d={topFace} fill={LIGHT} fillOpacity={0.26} />
+      <Path d={innerFace} fill={SHADOW} fillOpacity={0.42} />
+      <Path d={frontFace} fill={`url(#${gradientId})`} />
+      <TextLabel
+        {...projectPoint({ x: (inner + outer) / 2, y: 0, z: front })}
+        text={side < 0 ? 'N' : 'S'}
+        color="onFill"
+        fontSize={28}
+        isBold
+      />
+    </>
+  );
+}
+
+/** The pole pieces and the whole length of each field line. The rotor is drawn over it. */
+export const Stator = memo(function Stator({ fluxDensity }: { readonly fluxDensity: number }): ReactElement {
+  const lines = createFieldLines(fluxDensity);
+  return (
+    <>
+      <PolePiece side={-1} />
+      <PolePiece side={1} />
+      <Path
+        d={createFieldLinePath(lines)}
+        stroke={useMaterials().fieldLine}
+        strokeWidth={FIELD_LINE_WIDTH}
+        testID="field-lines"
+      />
+      <Path d={createFieldArrowheadPath(lines)} fill={usePalette().flux} />
+    </>
+  );
+});

@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { createContext, createParametersArbitrary } from '../../../test/support/simulationFixtures';
+import { createIndices } from '../../physics/scalars';
+import { generator } from '.';
+import {
+  computeBrightness,
+  computeCursorTime,
+  computeMeanBrightness,
+  computeParticleTravel,
+  exceedsFlashLimit,
+} from './animation';
+import { PARAMETERS } from './parameters';
+
+const DEFAULTS = createContext(generator).parameters;
+
+test.each([
+  { angularFrequency: 9.4, speed: 1, expected: false },
+  { angularFrequency: 9.5, speed: 1, expected: true },
+  { angularFrequency: 2.3, speed: 4, expected: false },
+  { angularFrequency: 2.4, speed: 4, expected: true },
+  { angularFrequency: 12, speed: 0.25, expected: false },
+  { angularFrequency: 100, speed: 1, expected: true },
+])(
+  'two flashes a turn at $angularFrequency rad/s and $speed× speed exceed 3 a second: $expected',
+  ({ angularFrequency, speed, expected }) => {
+    expect(exceedsFlashLimit({ parameters: { ...DEFAULTS, angularFrequency }, speed, isPaused: false })).toBe(
+      expected,
+    );
+  },
+);
+
+test('a paused lamp does not flash at any angular frequency', () => {
+  expect(
+    exceedsFlashLimit({ parameters: { ...DEFAULTS, angularFrequency: 100 }, speed: 4, isPaused: true }),
+  ).toBe(false);
+});
+
+test('the lamp is dark when the flux is greatest', () => {
+  expect(computeBrightness(DEFAULTS, 0)).toBe(0);
+});
+
+test('the lamp is equally bright for either direction of the current', () => {
+  expect(computeBrightness(DEFAULTS, 1 + Math.PI)).toBeCloseTo(computeBrightness(DEFAULTS, 1), 10);
+});
+
+test('a smaller load resistance makes the lamp brighter', () => {
+  expect(computeBrightness({ ...DEFAULTS, loadResistance: 10 }, 1)).toBeGreaterThan(
+    computeBrightness(DEFAULTS, 1),
+  );
+});
+
+test('the mean brightness is the average over a turn', () => {
+  const samples = createIndices(1000).map((index) => computeBrightness(DEFAULTS, (index * Math.PI) / 500));
+
+  expect(computeMeanBrightness(DEFAULTS)).toBeCloseTo(
+    samples.reduce((sum, sample) => sum + sample) / 1000,
+    2,
+  );
+});
+
+test.each([
+  [0.5, 1],
+  [2.5, 1],
+  [3.5, -1],
+  [6, -1],
+])('at phase %d the particles move with the sign of the EMF, %d', (phase, expectedSign) => {
+  const displacement = computeParticleTravel(DEFAULTS, phase + 0.01) - computeParticleTravel(DEFAULTS, phase);
+
+  expect(Math.sign(displacement)).toBe(expectedSign);
+});
+
+describe('the cursor', () => {
+  const cursorStates = fc
+    .tuple(
+      createParametersArbitrary(PARAMETERS),
+      fc.double({ min: 0, max: 3e4, noNaN: true }),
+      fc.double({ min: 2, max: 20, noNaN: true }),
+    )
+    .map(([parameters, phase, cycleCount]) => {
+      const timeLimit = (cycleCount * 2 * Math.PI) / parameters.angularFrequency;
+      return { parameters, phase, timeLimit, time: computeCursorTime(parameters, phase, timeLimit) };
+    });
+
+  test('stays on the time axis', () => {
+    fc.assert(fc.property(cursorStates, ({ time, timeLimit }) => time >= 0 && time <= timeLimit));
+  });
+
+  test('is at a time that has the phase of the coil', () => {
+    fc.assert(
+      fc.property(cursorStates, ({ parameters, phase, time }) => {
+        expect(Math.cos(parameters.angularFrequency * time - phase)).toBeCloseTo(1, 8);
+      }),
+    );
+  });
+});
