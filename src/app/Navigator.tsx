@@ -8,7 +8,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslate } from '../i18n/localizationContext';
 import { ExplanationScreen } from '../screens/explanation/ExplanationScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { PresetsScreen } from '../screens/presets/PresetsScreen';
+import { PresetsModal } from '../screens/presets/PresetsModal';
 import type { RouteParameters } from '../screens/routes';
 import { LicenseScreen } from '../screens/settings/LicenseScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
@@ -47,7 +47,7 @@ export const Navigator = observer(function Navigator(): ReactElement {
           screenLayout={({ children }) => <Frame>{children}</Frame>}
         >
           <Stack.Screen name="Explanation" component={ExplanationScreen} options={explanationOptions} />
-          <Stack.Screen name="Presets" component={PresetsScreen} options={presetsOptions} />
+          <Stack.Screen name="Presets" component={PresetsModal} options={presetsOptions} />
         </Stack.Group>
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

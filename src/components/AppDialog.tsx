@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n/localizationContext';
@@ -28,11 +28,18 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
   const { title, confirmLabel, onConfirm, onCancel, isDestructive, isBusy, children } = props;
   const translate = useTranslate();
   const palette = usePalette();
-  const width = Math.min(MAXIMUM_WIDTH, useSafeAreaFrame().width - 2 * SIDE_MARGIN);
+  const frame = useSafeAreaFrame();
+  // KeyboardAvoidingView compares its own coordinates with the screen's, and an iOS modal starts below the top.
+  const topOffset = Math.max(0, useWindowDimensions().height - frame.height);
+  const width = Math.min(MAXIMUM_WIDTH, frame.width - 2 * SIDE_MARGIN);
   return (
     <Portal>
       {/* Paper's Dialog fills its parent and ignores the keyboard, so the parent shrinks instead. */}
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={topOffset}
+        style={StyleSheet.absoluteFill}
+      >
         <View style={styles.visibleArea}>
           <Dialog
             visible

@@ -7,7 +7,7 @@ import { ErrorText } from './ErrorText';
 
 interface InputDialogProps extends AppDialogProps {
   readonly fieldLabel: string;
-  readonly text: string;
+  readonly initialText: string;
   readonly onChangeText: (text: string) => void;
   /** Shown under the field. */
   readonly hint: string;
@@ -22,7 +22,7 @@ interface InputDialogProps extends AppDialogProps {
 export function InputDialog(props: PropsWithChildren<InputDialogProps>): ReactElement {
   const {
     fieldLabel,
-    text,
+    initialText,
     onChangeText,
     hint,
     errorMessage,
@@ -54,7 +54,8 @@ export function InputDialog(props: PropsWithChildren<InputDialogProps>): ReactEl
             keyboardType={keyboardType}
             returnKeyType="done"
             submitBehavior="submit"
-            value={text}
+            // Paper's Portal passes props on one render late, which would break IME composition in a controlled field.
+            defaultValue={initialText}
             onChangeText={onChangeText}
             onSubmitEditing={dialogProps.onConfirm}
             testID={inputTestID}

@@ -11,6 +11,8 @@ import { AppText } from './AppText';
 type ToastType = 'info' | 'error';
 
 const VISIBILITY_MS: Record<ToastType, number> = { info: 3000, error: 6000 };
+/** Clears the ad slot on Home. */
+const BOTTOM_MARGIN = 76;
 
 export function showToast(message: string, type: ToastType = 'info'): void {
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
@@ -26,6 +28,7 @@ interface ToastCardProps {
 function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement | null {
   const palette = usePalette();
   const Icon = type === 'error' ? CircleAlert : Info;
+  const accentColor = type === 'error' ? palette.error : palette.primary;
   if (!message) {
     return null;
   }
@@ -33,9 +36,11 @@ function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement |
     <View
       aria-hidden={!isVisible}
       testID="toast"
-      style={[styles.card, { backgroundColor: palette.surfaceVariant, borderColor: palette.outline }]}
+      style={[styles.card, { backgroundColor: palette.surfaceVariant, borderColor: accentColor }]}
     >
-      <Icon size={20} color={type === 'error' ? palette.error : palette.primary} />
+      <View>
+        <Icon size={20} color={accentColor} />
+      </View>
       <AppText variant="button" style={styles.message}>
         {message}
       </AppText>
@@ -52,7 +57,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts. The most recently mounted host receives them, so a native modal mounts its own. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 20} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_MARGIN}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -59,7 +59,8 @@ export function ValueDialog({ title, parameter, value, onSubmit, onClose }: Valu
   const translate = useTranslate();
   const isScientific = notation === 'scientific';
   const [exponent, setExponent] = useState(isScientific ? getDecimalExponent(value / unitScale) : 0);
-  const [text, setText] = useState(String(removeRoundingError(value / unitScale / 10 ** exponent)));
+  const [initialText] = useState(String(removeRoundingError(value / unitScale / 10 ** exponent)));
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<NumberError>();
 
   function submitText(): void {
@@ -90,7 +91,7 @@ export function ValueDialog({ title, parameter, value, onSubmit, onClose }: Valu
       suffix={isScientific ? undefined : unit}
       keyboardType="decimal-pad"
       inputTestID="parameter-input"
-      text={text}
+      initialText={initialText}
       onChangeText={(newText) => {
         setText(newText);
         setError(undefined);

@@ -13,6 +13,7 @@ import { useAppNavigation } from '../routes';
 import { SheetHeader } from '../SheetHeader';
 import { useSimulationContextGetter } from '../simulation/simulationContext';
 import { ExplanationSectionView } from './ExplanationSectionView';
+import { Paragraph } from './Paragraph';
 import { QuestionCard } from './QuestionCard';
 import { VariableRow } from './VariableRow';
 
@@ -63,10 +64,10 @@ export const ExplanationScreen = observer(function ExplanationScreen(): ReactEle
           <SectionHeading title={translate('explanation.misconception')} />
           <View style={styles.misconception}>
             <AppText style={styles.claim}>{context.translate('misconception.claim')}</AppText>
-            <AppText>{context.translate('misconception.correction')}</AppText>
+            <Paragraph text={context.translate('misconception.correction')} />
           </View>
           <SectionHeading title={translate('explanation.limitations')} />
-          <AppText>{context.translate('limitations')}</AppText>
+          <Paragraph text={context.translate('limitations')} />
         </View>
       </ScrollView>
     </>

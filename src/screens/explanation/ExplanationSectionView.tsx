@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Formula } from '../../components/formula/Formula';
 import { PanelCard } from '../../components/PanelCard';
 import type { ExplanationSection } from '../../types/explanation';
+import { Paragraph } from './Paragraph';
 
 const CARD_SIDE_PADDING = 8;
 
@@ -20,7 +21,7 @@ export function ExplanationSectionView({
           {heading}
         </AppText>
       )}
-      <AppText>{text}</AppText>
+      <Paragraph text={text} />
       {formulas && (
         <PanelCard color="background" style={styles.formulas}>
           {formulas.map((source, index) => (

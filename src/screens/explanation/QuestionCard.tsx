@@ -14,6 +14,7 @@ import { CARD_PADDING, CARD_RADIUS, TOUCH_TARGET_SIZE } from '../../theme/metric
 import { usePalette } from '../../theme/theme';
 import type { ExplanationLevel } from '../../types/explanation';
 import type { SimulationStoreProps } from '../simulation/simulationContext';
+import { Paragraph } from './Paragraph';
 
 const VERDICTS = {
   correct: { color: 'voltage', Icon: Check },
@@ -92,7 +93,7 @@ function LevelQuestion({
       style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.outline }]}
     >
       <SectionHeading title={translate('explanation.question')} color="primary" />
-      <AppText>{translateSimulation(`questions.${level}.prompt`)}</AppText>
+      <Paragraph text={translateSimulation(`questions.${level}.prompt`)} />
       {answerKeys.map((key) => (
         <AnswerButton
           key={key}
@@ -112,7 +113,7 @@ function LevelQuestion({
           >
             {getVerdictText(chosenKey)}
           </AppText>
-          <AppText>{translateSimulation(`questions.${level}.reason`)}</AppText>
+          <Paragraph text={translateSimulation(`questions.${level}.reason`)} />
           <PrimaryButton
             icon={FlaskConical}
             label={translate('explanation.openExample', {

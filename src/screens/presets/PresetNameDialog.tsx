@@ -29,7 +29,7 @@ export function PresetNameDialog({
       hint={translate('presets.nameHint', { maximum: MAXIMUM_NAME_LENGTH })}
       errorMessage={errorMessage}
       inputTestID="preset-name-input"
-      text={name}
+      initialText={initialName}
       onChangeText={(text) => {
         setName(text);
         clearError();

@@ -2,11 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PrimaryButton } from '../../components/PrimaryButton';
 import { SectionHeading } from '../../components/SectionHeading';
-import { showToast, ToastHost } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import { useTranslate } from '../../i18n/localizationContext';
 import { useAppStores, useOpenSimulation } from '../../stores/AppStores';
 import { MAXIMUM_PRESETS_PER_TYPE } from '../../stores/presetRules';
@@ -97,10 +96,8 @@ export const PresetsScreen = observer(function PresetsScreen(): ReactElement {
     }
   }
 
-  // A native modal covers the root's portals and toasts, so it has its own hosts.
   return (
-    <Portal.Host>
-      {/* The native SafeAreaView measures this view, so a modal that starts below the status bar gets no top inset. */}
+    <>
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
         <SheetHeader title={translate('presets.title')} />
         <FlatList
@@ -129,8 +126,7 @@ export const PresetsScreen = observer(function PresetsScreen(): ReactElement {
         />
       </SafeAreaView>
       {dialog && <PresetDialog dialog={dialog} onClose={() => setDialog(undefined)} />}
-      <ToastHost />
-    </Portal.Host>
+    </>
   );
 });
 
