@@ -1,0 +1,25 @@
+import type { Plot } from '../../components/graph/plot';
+import type { CapacitorStoreProps } from './types';
+
+/** From top to bottom. Each quantity is also the name of its palette color. */
+export const PANES = [
+  { quantity: 'charge', symbol: 'Q', unit: 'C', height: 42, isSigned: false },
+  { quantity: 'current', symbol: 'I', unit: 'A', height: 54, isSigned: true },
+  { quantity: 'voltage', symbol: 'V', unit: 'V', height: 46, isSigned: false },
+] as const;
+
+export interface OverlayProps extends CapacitorStoreProps {
+  /** One for each of `PANES`. */
+  readonly plots: readonly Plot[];
+}
+
+/** Observable, so that moving it renders only the components that read it. */
+export interface GraphCursor {
+  /** The time that the graphs are read at, or undefined while they show the live values. */
+  seconds: number | undefined;
+  moveTo(seconds: number | undefined): void;
+}
+
+export interface CursorProps {
+  readonly cursor: GraphCursor;
+}
