@@ -79,6 +79,19 @@ test('the field points from the positive anode, on the left, to the negative cat
   expect(getArrowDirection('field-arrow')).toBe(1);
 });
 
+test('the long plate of the battery, its positive terminal, is on the side of the anode', async () => {
+  await launchSimulation('ionic');
+
+  const plates = screen
+    .getByTestId('battery')
+    .queryAll(({ props }) => /^M\S+ \S+V\S+$/.test(props.d))
+    .map(({ props }) => props.d.slice(1).split(/[ V]/).map(Number))
+    .map(([x, top, bottom]) => ({ x, length: bottom - top }));
+
+  const [leftPlate, rightPlate] = plates.sort((first, second) => first.x - second.x);
+  expect(leftPlate.length).toBeGreaterThan(rightPlate.length);
+});
+
 test('cations drift right, to the cathode, and anions drift left, to the anode', async () => {
   await launchSimulation('ionic');
   const [cationXs, anionXs] = ['cation', 'anion'].map(getIonXs);

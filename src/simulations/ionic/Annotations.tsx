@@ -7,25 +7,26 @@ import { Badge, MathLabel, TextLabel, useLabelFontSize } from '../../drawing/lab
 import { Arrow } from '../../drawing/symbols/Arrow';
 import { Charge } from '../../drawing/symbols/Charge';
 import { useViewport } from '../../drawing/viewport';
-import { formatNumber, formatQuantity } from '../../i18n/formatQuantity';
+import { formatNumber } from '../../i18n/formatQuantity';
 import { interpolateLinearly } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
 import { computeDriftVelocity } from './electrolyte';
-import { GAP_TEXT } from './formulas';
 import { ION_RADIUS } from './IonBatch';
 import { BATTERY, BEAKER, CENTER_X, ELECTRODE, GAP, SURFACE_Y } from './layout';
 import { computeDrawnIonSpeed } from './model';
 import { PARAMETERS } from './parameters';
 import type { IonicProps } from './types';
+import { GAP_TEXT, VARIABLES } from './variables';
 
 const ABOVE_WIRE_Y = BATTERY.y - 17;
+const CURRENT_ARROW = { startX: 296, endX: 260 };
 const ELECTRODE_LABEL_Y = ELECTRODE.top + 6;
-const FIELD_ARROW_Y = SURFACE_Y - 16;
+const FIELD_ARROW_Y = SURFACE_Y - 14;
 const FIELD_ARROW_LENGTH = { minimum: 18, maximum: 150 };
 const GAP_MARKER_Y = ELECTRODE.bottom + 9;
 /** Half of the break in the dimension line that holds its label. */
 const GAP_LABEL_HALF_WIDTH = 44;
-const FOOTER_Y = BEAKER.bottom + 21;
+const FOOTER_Y = BEAKER.bottom + 24;
 const LEGEND_FONT_SIZE = 13;
 
 type LabelProps = Pick<IonicProps, 'translate'>;
@@ -78,9 +79,13 @@ export const StaticLabels = memo(function StaticLabels({ translate }: LabelProps
         {...electrodeProps}
       />
       <G testID="current-arrow">
-        <Arrow start={{ x: 296, y: ABOVE_WIRE_Y }} end={{ x: 260, y: ABOVE_WIRE_Y }} color="current" />
+        <Arrow
+          start={{ x: CURRENT_ARROW.startX, y: ABOVE_WIRE_Y }}
+          end={{ x: CURRENT_ARROW.endX, y: ABOVE_WIRE_Y }}
+          color="current"
+        />
       </G>
-      <MathLabel x={308} y={ABOVE_WIRE_Y} source="I" color="current" />
+      <MathLabel x={CURRENT_ARROW.startX + 12} y={ABOVE_WIRE_Y} source="I" color="current" />
       {!useViewport().isPresenting && (
         <>
           <GapMarker />
@@ -110,7 +115,7 @@ export const LiveLabels = observer(function LiveLabels({ store, translate }: Ion
       <TextLabel
         x={BATTERY.x - 42}
         y={ABOVE_WIRE_Y}
-        text={formatQuantity(parameters.voltage, 'V')}
+        text={VARIABLES.voltage.formatValue(parameters)}
         color="voltage"
         anchor="end"
         fontSize={16}

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
+import { G } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { DotGrid } from '../../drawing/DotGrid';
 import { Battery } from '../../drawing/symbols/Battery';
@@ -85,7 +86,9 @@ export function IonicCanvas(props: IonicProps): ReactElement {
       <IonLayer {...props} />
       <CanvasLayer>
         <Electrodes />
-        <Battery {...BATTERY} positiveSide="left" />
+        <G testID="battery">
+          <Battery {...BATTERY} positiveSide="left" />
+        </G>
         <StaticLabels translate={props.translate} />
       </CanvasLayer>
     </>

@@ -2,9 +2,10 @@ import { formatNumber } from '../../i18n/formatQuantity';
 import type { Explanation, ExplanationLevel, Question } from '../../types/explanation';
 import type { StringKey } from '../../types/translation';
 import { computeDriftVelocity, ELECTRODE_GAP } from './electrolyte';
-import { createFormulas, formatValues, type FormulaKey, SYMBOLS, type VariableKey } from './formulas';
+import { type FormulaKey, FORMULAS } from './formulas';
 import type { IonicStrings } from './strings/en';
 import type { IonicContext } from './types';
+import { type VariableKey, VARIABLES } from './variables';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -79,19 +80,25 @@ const MIDDLE_SCHOOL_VARIABLES: readonly VariableKey[] = [
 const HIGH_SCHOOL_VARIABLES: readonly VariableKey[] = [
   ...MIDDLE_SCHOOL_VARIABLES,
   'concentration',
+  'avogadroConstant',
   'currentDensity',
   'referenceMobility',
   'temperature',
 ];
-const VARIABLES: Record<ExplanationLevel, readonly VariableKey[]> = {
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
   middleSchool: MIDDLE_SCHOOL_VARIABLES,
   highSchool: HIGH_SCHOOL_VARIABLES,
-  university: [...HIGH_SCHOOL_VARIABLES, 'diffusionCoefficient'],
+  university: [...HIGH_SCHOOL_VARIABLES, 'diffusionCoefficient', 'boltzmannConstant'],
 };
+const DESCRIBED_VARIABLES: readonly VariableKey[] = [
+  'voltage',
+  'concentration',
+  'temperature',
+  'driftVelocity',
+  'conductivity',
+];
 
 export function getExplanation({ parameters, level, translate }: IonicContext): Explanation {
-  const formulas = createFormulas(parameters);
-  const values = formatValues(parameters);
   const crossingSeconds = ELECTRODE_GAP / computeDriftVelocity(parameters);
   const crossingMinutes = formatNumber(crossingSeconds / SECONDS_PER_MINUTE, { significantDigits: 2 });
   // Japanese textbooks name the field differently at middle-school level.
@@ -102,18 +109,19 @@ export function getExplanation({ parameters, level, translate }: IonicContext): 
     sections: SECTIONS[level].map(({ headingKey, textKey, formulaKeys }) => ({
       heading: headingKey && translate(`headings.${headingKey}`),
       text: translate(textKey, { crossingMinutes }),
-      formulas: formulaKeys?.map((key) => formulas[key]),
+      formulas: formulaKeys?.map((key) => FORMULAS[key](parameters)),
     })),
-    variables: VARIABLES[level].map((key) => ({
-      symbol: SYMBOLS[key].symbol,
-      color: SYMBOLS[key].color,
+    variables: VARIABLES_BY_LEVEL[level].map((key) => ({
+      symbol: VARIABLES[key].symbol,
+      color: VARIABLES[key].color,
       name: translate(getNameKey(key)),
       meaning: translate(`variables.${key}.meaning`),
-      value: values[key],
+      value: VARIABLES[key].formatValue(parameters),
     })),
   };
 }
 
 export function describeState({ parameters, translate }: IonicContext): string {
-  return translate('description', formatValues(parameters));
+  const entries = DESCRIBED_VARIABLES.map((key) => [key, VARIABLES[key].formatValue(parameters)] as const);
+  return translate('description', Object.fromEntries(entries));
 }

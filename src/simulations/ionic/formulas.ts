@@ -1,24 +1,10 @@
 import { colorize, tex, typesetValue } from '../../components/formula/formulaSource';
-import { formatParameter } from '../../components/parameters/formatParameter';
-import { formatNumber, formatQuantity, formatScientific } from '../../i18n/formatQuantity';
-import { ELEMENTARY_CHARGE } from '../../physics/constants';
-import {
-  computeConductivity,
-  computeCurrentDensity,
-  computeDiffusionCoefficient,
-  computeDriftVelocity,
-  computeElectricField,
-  computeIonDensity,
-  computeMobility,
-  ELECTRODE_GAP,
-  REFERENCE_TEMPERATURE,
-  TEMPERATURE_COEFFICIENT,
-} from './electrolyte';
-import { type IonicParameters, PARAMETERS } from './parameters';
-import type { IonicStrings } from './strings/en';
+import { formatNumber } from '../../i18n/formatQuantity';
+import { REFERENCE_TEMPERATURE, TEMPERATURE_COEFFICIENT } from './electrolyte';
+import type { IonicParameters } from './parameters';
 import type { IonicContext } from './types';
+import { type VariableKey, VARIABLES } from './variables';
 
-export type VariableKey = keyof IonicStrings['variables'];
 export type FormulaKey =
   | 'fieldDivision'
   | 'driftProduct'
@@ -33,28 +19,8 @@ export type FormulaKey =
   | 'conductivitySum'
   | 'einsteinRelation';
 
-/** Without a prefix, so that dividing the voltage by it gives the field in V/m. */
-export const GAP_TEXT = `${ELECTRODE_GAP} m`;
-
-/** The formula source and the color of each variable. */
-export const SYMBOLS = {
-  voltage: PARAMETERS.voltage,
-  gap: { symbol: 'd', color: 'onSurface' },
-  field: { symbol: 'E', color: 'positive' },
-  mobility: { symbol: 'μ', color: PARAMETERS.mobility.color },
-  referenceMobility: PARAMETERS.mobility,
-  temperature: PARAMETERS.temperature,
-  driftVelocity: { symbol: 'v_d', color: 'onSurface' },
-  concentration: PARAMETERS.concentration,
-  ionDensity: { symbol: 'n', color: PARAMETERS.concentration.color },
-  ionCharge: { symbol: 'q', color: 'onSurface' },
-  conductivity: { symbol: 'σ', color: 'current' },
-  currentDensity: { symbol: 'J', color: 'current' },
-  diffusionCoefficient: { symbol: 'D', color: 'onSurface' },
-} as const;
-
 function typesetSymbol(key: VariableKey): string {
-  return colorize(SYMBOLS[key].color, SYMBOLS[key].symbol);
+  return colorize(VARIABLES[key].color, VARIABLES[key].symbol);
 }
 
 const V = typesetSymbol('voltage');
@@ -67,52 +33,40 @@ const N = typesetSymbol('ionDensity');
 const SIGMA = typesetSymbol('conductivity');
 const J = typesetSymbol('currentDensity');
 
-export function formatValues(parameters: IonicParameters): Record<VariableKey, string> {
-  return {
-    voltage: formatQuantity(parameters.voltage, 'V'),
-    gap: GAP_TEXT,
-    field: formatQuantity(computeElectricField(parameters), 'V/m'),
-    mobility: formatScientific(computeMobility(parameters), PARAMETERS.mobility.unit),
-    referenceMobility: formatParameter(PARAMETERS.mobility, parameters.mobility),
-    temperature: formatParameter(PARAMETERS.temperature, parameters.temperature),
-    driftVelocity: formatQuantity(computeDriftVelocity(parameters), 'm/s'),
-    concentration: formatParameter(PARAMETERS.concentration, parameters.concentration),
-    ionDensity: formatScientific(computeIonDensity(parameters), 'm⁻³'),
-    ionCharge: formatScientific(ELEMENTARY_CHARGE, 'C'),
-    conductivity: formatQuantity(computeConductivity(parameters), 'S/m'),
-    currentDensity: formatQuantity(computeCurrentDensity(parameters), 'A/m²'),
-    diffusionCoefficient: formatScientific(computeDiffusionCoefficient(parameters), 'm²/s'),
-  };
+function substituteValue(key: VariableKey, parameters: IonicParameters): string {
+  return typesetValue(VARIABLES[key].formatValue(parameters), VARIABLES[key].color);
 }
 
-export function createFormulas(parameters: IonicParameters): Record<FormulaKey, string> {
-  const values = formatValues(parameters);
-  const typeset = (key: VariableKey): string => typesetValue(values[key], SYMBOLS[key].color);
-  const molarDensity = typesetValue(
-    `${formatNumber(parameters.concentration)} mol/m³`,
-    SYMBOLS.concentration.color,
-  );
-  return {
-    fieldDivision: tex`${E} = ${V} ÷ d = ${typeset('voltage')} ÷ ${typeset('gap')} = ${typeset('field')}`,
-    driftProduct: tex`v_d = ${MU} × ${E} = ${typeset('driftVelocity')}`,
-    conductivityProduct: tex`${SIGMA} = 2 × ${N} × q × ${MU} = ${typeset('conductivity')}`,
-    field: tex`${E} = \frac{${V}}{d} = \frac{${typeset('voltage')}}{${typeset('gap')}} = ${typeset('field')}`,
-    drift: tex`v_d = ${MU}${E} = ${typeset('driftVelocity')}`,
-    ionDensity: tex`${N} = ${C}N_A = ${molarDensity} × N_A = ${typeset('ionDensity')}`,
-    conductivity: tex`${SIGMA} = 2${N}q${MU} = ${typeset('conductivity')}`,
-    currentDensity: tex`${J} = 2${N}qv_d = ${SIGMA}${E} = ${typeset('currentDensity')}`,
-    mobility: tex`${MU} = ${MU_0}[1 + ${TEMPERATURE_COEFFICIENT}(${T} - ${REFERENCE_TEMPERATURE})] = ${typeset('mobility')}`,
-    forceBalance: tex`q${E} = 6πηa\,v_d ⇒ ${MU} = \frac{q}{6πηa}`,
-    conductivitySum: tex`${SIGMA} = ∑_i ${N}_i \abs{q_i} ${MU}_i = 2${N}q${MU} = ${typeset('conductivity')}`,
-    einsteinRelation: tex`D = \frac{${MU}k_B${T}}{q} = ${typeset('diffusionCoefficient')}`,
-  };
+function substituteSiConcentration({ concentration }: IonicParameters): string {
+  return typesetValue(`${formatNumber(concentration)} mol/m³`, VARIABLES.concentration.color);
 }
+
+/** Each function returns formula source with the present values. */
+export const FORMULAS: Record<FormulaKey, (parameters: IonicParameters) => string> = {
+  fieldDivision: (parameters) =>
+    tex`${E} = ${V} ÷ d = ${substituteValue('voltage', parameters)} ÷ ${substituteValue('gap', parameters)} = ${substituteValue('field', parameters)}`,
+  driftProduct: (parameters) => tex`v_d = ${MU} × ${E} = ${substituteValue('driftVelocity', parameters)}`,
+  conductivityProduct: (parameters) =>
+    tex`${SIGMA} = 2 × ${N} × q × ${MU} = ${substituteValue('conductivity', parameters)}`,
+  field: (parameters) =>
+    tex`${E} = \frac{${V}}{d} = \frac{${substituteValue('voltage', parameters)}}{${substituteValue('gap', parameters)}} = ${substituteValue('field', parameters)}`,
+  drift: (parameters) => tex`v_d = ${MU}${E} = ${substituteValue('driftVelocity', parameters)}`,
+  ionDensity: (parameters) =>
+    tex`${N} = ${C}N_A = ${substituteSiConcentration(parameters)} × N_A = ${substituteValue('ionDensity', parameters)}`,
+  conductivity: (parameters) => tex`${SIGMA} = 2${N}q${MU} = ${substituteValue('conductivity', parameters)}`,
+  currentDensity: (parameters) =>
+    tex`${J} = 2${N}qv_d = ${SIGMA}${E} = ${substituteValue('currentDensity', parameters)}`,
+  mobility: (parameters) =>
+    tex`${MU} = ${MU_0}[1 + ${TEMPERATURE_COEFFICIENT}(${T} - ${REFERENCE_TEMPERATURE})] = ${substituteValue('mobility', parameters)}`,
+  forceBalance: () => tex`q${E} = 6πηa\,v_d ⇒ ${MU} = \frac{q}{6πηa}`,
+  conductivitySum: (parameters) =>
+    tex`${SIGMA} = ∑_i ${N}_i \abs{q_i} ${MU}_i = 2${N}q${MU} = ${substituteValue('conductivity', parameters)}`,
+  einsteinRelation: (parameters) =>
+    tex`D = \frac{${MU}k_B${T}}{q} = ${substituteValue('diffusionCoefficient', parameters)}`,
+};
 
 export function getFormula({ parameters, level }: IonicContext): string {
-  const formulas = createFormulas(parameters);
-  if (level === 'middleSchool') {
-    const conductivity = typesetValue(formatValues(parameters).conductivity, SYMBOLS.conductivity.color);
-    return tex`${formulas.driftProduct} \quad ${SIGMA} = ${conductivity}`;
-  }
-  return tex`${formulas.drift} \quad ${formulas.conductivity}`;
+  return level === 'middleSchool'
+    ? tex`${FORMULAS.driftProduct(parameters)} \quad ${SIGMA} = ${substituteValue('conductivity', parameters)}`
+    : tex`${FORMULAS.drift(parameters)} \quad ${FORMULAS.conductivity(parameters)}`;
 }

@@ -5,7 +5,7 @@ import type { Point } from '../../types/geometry';
 import { ELECTRODE_GAP } from './electrolyte';
 import { IMMERSION_DEPTH, ROUTE_OVERHANG } from './ions';
 
-export const CANVAS_SIZE = { width: 400, height: 316 };
+export const CANVAS_SIZE = { width: 400, height: 322 };
 export const CENTER_X = CANVAS_SIZE.width / 2;
 
 export const BEAKER = { left: 24, right: 376, top: 82, bottom: 276 };

@@ -16,7 +16,7 @@ export const en = {
   },
   readouts: { electricField: 'Electric field E', mobility: 'Mobility μ(T)' },
   graph: {
-    title: 'Conductivity in {{unit}} against temperature',
+    title: 'Conductivity in {{unit}}',
     description:
       'Graph of conductivity against temperature: a rising straight line, five times as high at 373 K as at 273 K.',
   },
@@ -32,9 +32,11 @@ export const en = {
     ionDensity: { name: 'Ion density', meaning: 'Ions of each kind in a cubic meter' },
     ionCharge: { name: 'Ion charge', meaning: 'Size of the charge on one ion: the elementary charge' },
     concentration: { name: 'Concentration', meaning: 'Moles of salt in a liter of solution' },
+    avogadroConstant: { name: 'Avogadro’s constant', meaning: 'Particles in one mole' },
     currentDensity: { name: 'Current density', meaning: 'Current through each square meter' },
     referenceMobility: { name: 'Mobility at 298 K', meaning: 'The value on the slider, for 25 °C' },
     temperature: { name: 'Temperature', meaning: 'Water freezes at 273 K and boils at 373 K' },
+    boltzmannConstant: { name: 'Boltzmann’s constant', meaning: 'Converts temperature to thermal energy' },
     diffusionCoefficient: {
       name: 'Diffusion coefficient',
       meaning: 'How fast thermal motion spreads the ions',
@@ -60,7 +62,7 @@ export const en = {
     principle:
       'The electrodes set up a uniform field E from the anode to the cathode. It pulls each cation along the field with a force qE, and each anion the opposite way. The water’s drag grows with speed until it balances that force, just as air does for a raindrop. So an ion does not keep accelerating: it settles at a drift velocity proportional to E. The constant of proportionality is the mobility μ.',
     conductivity:
-      'Multiply the concentration by Avogadro’s constant to count the ions of each kind. Each second, those within one second’s drift of a surface pass through it. Negative charge moving left is a current to the right, so the anions’ share adds to the cations’. The total is proportional to E. This is Ohm’s law for a solution, and the conductivity σ does not depend on the voltage.',
+      'Multiply the concentration by Avogadro’s constant to count the ions of each kind. Their number, times their charge, times their speed, is the current through each square meter. Negative charge moving left is a current to the right, so the anions’ share adds to the cations’. The total is proportional to E. This is Ohm’s law for a solution, and the conductivity σ does not depend on the voltage.',
     temperature:
       'Warm water is less viscous, so the same force moves an ion faster: each kelvin adds about 2% of the mobility at 298 K. A metal does the opposite, because its atoms vibrate more when hot and scatter the electrons more often.',
   },
