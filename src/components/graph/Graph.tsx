@@ -95,7 +95,7 @@ export function Graph(props: GraphProps): ReactElement {
   return (
     <PanelCard style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.title}>
           {title}
         </AppText>
         {headerAccessory}
@@ -133,6 +133,7 @@ export function Graph(props: GraphProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 10 },
+  title: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

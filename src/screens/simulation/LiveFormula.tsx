@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Formula } from '../../components/formula/Formula';
 import { useCardWidth } from '../../components/layoutContexts';
@@ -8,18 +8,34 @@ import { selectValue } from '../../stores/selectValue';
 import { type SimulationStoreProps, useSimulationContextGetter } from './simulationContext';
 
 const SIDE_PADDING = 8;
+const MINIMUM_HEIGHT = 64;
+
+/** Keeps its greatest height, so that the controls below stay still when changing values wrap and unwrap. */
+function GrowingCard({ children }: PropsWithChildren): ReactElement {
+  const [minHeight, setMinHeight] = useState(MINIMUM_HEIGHT);
+  return (
+    <PanelCard
+      style={[styles.card, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
+    >
+      {children}
+    </PanelCard>
+  );
+}
 
 /** The simulation's law at the chosen level, with the present values. */
 export const LiveFormula = observer(function LiveFormula({ store }: SimulationStoreProps): ReactElement {
   const getContext = useSimulationContextGetter(store);
+  const cardWidth = useCardWidth();
+  const level = selectValue(() => getContext().level);
   const source = selectValue(() => store.definition.getFormula(getContext()));
   return (
-    <PanelCard style={styles.card}>
-      <Formula source={source} availableWidth={useCardWidth() - 2 * SIDE_PADDING} testID="formula" />
-    </PanelCard>
+    <GrowingCard key={`${cardWidth} ${level}`}>
+      <Formula source={source} availableWidth={cardWidth - 2 * SIDE_PADDING} testID="formula" />
+    </GrowingCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { minHeight: 64, justifyContent: 'center', paddingHorizontal: SIDE_PADDING },
+  card: { justifyContent: 'center', paddingHorizontal: SIDE_PADDING },
 });
