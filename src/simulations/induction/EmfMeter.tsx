@@ -80,7 +80,7 @@ const HeldPeak = observer(function HeldPeak({ store, translate }: InductionProps
 /** A center-zero voltmeter. Its needle swings right when the + terminal, on the right, has the higher potential. */
 export function EmfMeter(props: InductionProps): ReactElement {
   const { isPresenting } = useViewport();
-  const signProps = { y: METER_BOTTOM + 11, fontSize: 16, isBold: true };
+  const signProps = { y: METER_BOTTOM + 11, fontSize: 16, color: 'onSurface', isBold: true } as const;
   return (
     <>
       <CanvasLayer bounds={DIAL_BOUNDS}>

@@ -1,26 +1,24 @@
 import { observer } from 'mobx-react-lite';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
-import { MathLabel, TextLabel, useLabelFontSize } from '../../drawing/labels';
+import { MathLabel } from '../../drawing/labels';
 import { createArrowheadPath } from '../../drawing/paths';
 import { type CoilGeometry, getCoilPoint } from '../../drawing/symbols/Coil';
-import { useViewport } from '../../drawing/viewport';
 import { computeLogarithmicFraction, createIndices } from '../../physics/scalars';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
-import { getInducedPoles } from './faraday';
-import { CAPTION_Y, COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './layout';
+import { InducedPoles } from './InducedPoles';
+import { COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './layout';
 import { getEmf } from './model';
-import type { Pole } from './parameters';
+import { OverlayView } from './OverlayView';
 import type { InductionProps } from './types';
 
 /** The sign of the current. */
 type Direction = 1 | -1;
 
-const BOUNDS = { x: 100, y: 116, width: 200, height: 172 };
+const BOUNDS = { x: 90, y: 116, width: 220, height: 172 };
 const MAXIMUM_ARROW_COUNT = 5;
 const ARROW_LENGTH = 13;
 /** Where the arrows are on a loop's near half, which spans 0 to 0.5: above the magnet. */
@@ -63,34 +61,8 @@ function CurrentArrows({ path, testID }: { readonly path: string; readonly testI
   const { current, glow, canvas } = usePalette();
   return (
     <>
-      <Path d={path} fill={canvas} stroke={canvas} strokeWidth={4.5} strokeLinejoin="round" />
+      <Path d={path} fill={canvas} stroke={canvas} strokeWidth={3.5} strokeLinejoin="round" />
       <Path d={path} fill={glow} stroke={current} strokeLinejoin="round" testID={testID} />
-    </>
-  );
-}
-
-function PoleBadge({ x, pole }: { readonly x: number; readonly pole: Pole }): ReactElement {
-  const palette = usePalette();
-  const fontSize = useLabelFontSize(15);
-  const color = pole === 'north' ? 'positive' : 'negative';
-  return (
-    <>
-      <Circle
-        cx={x}
-        cy={CAPTION_Y}
-        r={fontSize / 2 + 6}
-        fill={palette.surface}
-        stroke={palette[color]}
-        strokeWidth={1.5}
-      />
-      <TextLabel
-        x={x}
-        y={CAPTION_Y}
-        text={pole === 'north' ? 'N' : 'S'}
-        color={color}
-        fontSize={fontSize}
-        isBold
-      />
     </>
   );
 }
@@ -108,12 +80,9 @@ const DirectionFade = observer(function DirectionFade(
     computeLogarithmicFraction(direction * getEmf(store), FAINTEST_EMF, OPAQUE_EMF),
   );
   return (
-    <View
-      testID={direction === 1 ? 'positive-current' : 'negative-current'}
-      style={[styles.overlay, { opacity }]}
-    >
+    <OverlayView testID={direction === 1 ? 'positive-current' : 'negative-current'} style={{ opacity }}>
       {children}
-    </View>
+    </OverlayView>
   );
 });
 
@@ -122,21 +91,14 @@ export const InducedCurrent = memo(function InducedCurrent(
   props: DirectionProps & { readonly coil: CoilGeometry },
 ): ReactElement {
   const { store, translate, direction, coil } = props;
-  const { isPresenting } = useViewport();
-  const poles = getInducedPoles(direction);
-  const poleOffset = isPresenting ? 78 : 54;
   return (
     <DirectionFade store={store} direction={direction}>
       <CanvasLayer bounds={BOUNDS}>
         <CurrentArrows path={createWindingArrows(coil, direction)} testID="winding-arrows" />
         <CurrentArrows path={createLeadArrows(direction)} testID="lead-arrows" />
         <MathLabel x={COIL_CENTER.x + COIL_LENGTH / 2 + 20} y={LEAD_ARROW_Y} source="I" color="current" />
-        <PoleBadge x={COIL_CENTER.x - poleOffset} pole={poles.left} />
-        <TextLabel x={COIL_CENTER.x} y={CAPTION_Y} text={translate('canvas.induced')} />
-        <PoleBadge x={COIL_CENTER.x + poleOffset} pole={poles.right} />
+        <InducedPoles direction={direction} label={translate('canvas.induced')} />
       </CanvasLayer>
     </DirectionFade>
   );
 });
-
-const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

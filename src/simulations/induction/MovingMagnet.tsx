@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { MathLabel } from '../../drawing/labels';
 import { Arrow } from '../../drawing/symbols/Arrow';
@@ -12,6 +11,7 @@ import { FIELD_RADIUS } from './fieldLinePaths';
 import { FieldLines } from './FieldLines';
 import { COIL_CENTER, COIL_RADIUS, MAGNET_SIZE, UNITS_PER_METER } from './layout';
 import { getDrawnPosition, getMeasurement } from './model';
+import { OverlayView } from './OverlayView';
 import type { InductionProps } from './types';
 
 type StoreProps = Pick<InductionProps, 'store'>;
@@ -25,16 +25,16 @@ const ARROW_SCALE = 280;
 const [MINIMUM_ARROW_LENGTH, MAXIMUM_ARROW_LENGTH] = [12, 72];
 const DRAG_CUE_LENGTH = 20;
 
-/** Moves layers that are drawn for a centered magnet. A `View` transform does not rasterize them again. */
+/** Moves layers that are drawn for a centered magnet. */
 const MagnetTransform = observer(function MagnetTransform(
   props: PropsWithChildren<StoreProps & { readonly testID: string }>,
 ): ReactElement {
   const { store, testID, children } = props;
   const translateX = selectValue(() => getDrawnPosition(store.model)) * UNITS_PER_METER * useViewport().scale;
   return (
-    <View testID={testID} style={[styles.overlay, { transform: [{ translateX }] }]}>
+    <OverlayView testID={testID} style={{ transform: [{ translateX }] }}>
       {children}
-    </View>
+    </OverlayView>
   );
 });
 
@@ -91,5 +91,3 @@ export const MovingMagnet = observer(function MovingMagnet({ store }: StoreProps
     </MagnetTransform>
   );
 });
-
-const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

@@ -4,7 +4,7 @@ import { interpolateLinearly } from '../../physics/scalars';
 import { PARAMETERS } from './parameters';
 
 const CANVAS_WIDTH_METERS = 0.3;
-const [MINIMUM_LOOP_COUNT, MAXIMUM_LOOP_COUNT] = [3, 10];
+const [MINIMUM_LOOP_COUNT, MAXIMUM_LOOP_COUNT] = [3, 9];
 
 export const CANVAS_SIZE = { width: 400, height: 288 };
 export const UNITS_PER_METER = CANVAS_SIZE.width / CANVAS_WIDTH_METERS;

@@ -10,6 +10,8 @@ export const PASS_SPEEDS = { slowPass: 0.1, fastPass: 0.2 };
 
 /** How far the position for the flux follows behind the finger, so that the next touch is already known. */
 const TOUCH_DELAY_SECONDS = 0.05;
+/** The next frame also covers up to this much time from before a touch arrived, which must not count as delay. */
+const FRAME_SECONDS = 1 / 60;
 /** A moving finger reports more often than this. */
 const MAXIMUM_TOUCH_INTERVAL_SECONDS = 0.1;
 /** In m/s: the speed assumed for a finger that starts from rest, if its timestamps allow it. */
@@ -99,7 +101,7 @@ export function enqueueTouch({ magnetPosition, pendingMoves }: Motion, touch: To
   const durationSeconds = estimateMoveDuration(distance, touch.intervalSeconds);
   const targetPosition = touch.position;
   if (pendingMoves.length === 0) {
-    const delaySeconds = Math.max(0, TOUCH_DELAY_SECONDS - durationSeconds);
+    const delaySeconds = Math.max(0, TOUCH_DELAY_SECONDS + FRAME_SECONDS - durationSeconds);
     return [
       { targetPosition: magnetPosition, durationSeconds: delaySeconds },
       { targetPosition, durationSeconds },

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Induction',
   subject: 'Faraday’s law',
-  explanationTitle: 'Electromagnetic induction',
+  explanationTitle: 'Faraday’s law',
   parameters: {
     turnCount: 'Turns',
     leadingPole: { label: 'Pole that faces the coil', north: 'N pole first', south: 'S pole first' },
@@ -15,7 +15,7 @@ export const en = {
     moveLeft: 'Move the magnet left',
     moveRight: 'Move the magnet right',
   },
-  canvas: { hint: 'Drag the magnet', induced: 'induced', peak: 'Peak', overRange: 'Over 1 V' },
+  canvas: { hint: 'Drag the magnet', induced: 'Induced', peak: 'Peak', overRange: 'Over 1 V' },
   readouts: { flux: 'Flux', current: 'Current', peakEmf: 'Peak EMF' },
   graph: {
     title: 'Current in {{unit}}, last 5 s',
