@@ -20,11 +20,13 @@ const ROW_Y = {
   current: 227,
   turns: 258,
 };
+/** The rows that move when the text is enlarged and the current has no caption. */
+const PRESENTATION_ROW_Y = { voltage: 77, current: 212 };
 /** Distances from the canvas's center line. */
 const COLUMN_OFFSET = { values: 151, turns: 92, field: 18 };
 const BADGE_MARGIN = 10;
 const FIELD_SYMBOLS: Record<WindingName, string> = { primary: 'B_1', secondary: 'B_2' };
-const VALUE_STYLE = { fontSize: 17, isBold: true };
+const VALUE_FONT_SIZE = 17;
 
 const WindingLabels = observer(function WindingLabels({
   store,
@@ -37,6 +39,9 @@ const WindingLabels = observer(function WindingLabels({
   );
   const getX = (offset: number): number => CENTER_X + OUTWARD_SIGN[windingName] * offset;
   const x = getX(COLUMN_OFFSET.values);
+  // Enlarged bold values would not fit beside the core.
+  const valueStyle = { fontSize: VALUE_FONT_SIZE, isBold: !isPresenting };
+  const rowY = isPresenting ? PRESENTATION_ROW_Y : ROW_Y;
   const turns = translate('turns', { turnCount });
   return (
     <>
@@ -45,23 +50,11 @@ const WindingLabels = observer(function WindingLabels({
         y={ROW_Y.voltageCaption}
         text={translate(isPresenting ? 'canvas.rms' : `canvas.${windingName}.voltage`)}
       />
-      <TextLabel
-        x={x}
-        y={isPresenting ? ROW_Y.voltage + 3 : ROW_Y.voltage}
-        text={formatQuantity(voltage, 'V')}
-        color="voltage"
-        {...VALUE_STYLE}
-      />
+      <TextLabel x={x} y={rowY.voltage} text={formatQuantity(voltage, 'V')} color="voltage" {...valueStyle} />
       {!isPresenting && (
         <TextLabel x={x} y={ROW_Y.currentCaption} text={translate(`canvas.${windingName}.current`)} />
       )}
-      <TextLabel
-        x={x}
-        y={isPresenting ? ROW_Y.currentCaption + 5 : ROW_Y.current}
-        text={formatQuantity(current, 'A')}
-        color="current"
-        {...VALUE_STYLE}
-      />
+      <TextLabel x={x} y={rowY.current} text={formatQuantity(current, 'A')} color="current" {...valueStyle} />
       <TextLabel
         x={getX(COLUMN_OFFSET.turns)}
         y={ROW_Y.turns}

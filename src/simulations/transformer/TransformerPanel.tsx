@@ -10,12 +10,14 @@ import type { TransformerProps } from './types';
 
 type ReadoutName = keyof TransformerStrings['readouts'];
 
-const MAIN_READOUT_NAMES: readonly ReadoutName[] = ['secondaryVoltage', 'primaryPower', 'secondaryPower'];
+const MAIN_READOUT_NAMES: readonly ReadoutName[] = ['secondaryVoltage', 'power'];
 const DETAIL_READOUT_NAMES: readonly ReadoutName[] = [
   'primaryCurrent',
   'secondaryCurrent',
   'currentRatio',
   'inverseCurrentRatio',
+  'primaryPower',
+  'secondaryPower',
   'transformerKind',
   'peakFlux',
 ];
@@ -25,6 +27,7 @@ function getReadouts({ store, translate }: TransformerProps, names: readonly Rea
   const { primary, secondary } = computeWindings(parameters);
   const values: Record<ReadoutName, QuantityText & { color?: ColorName }> = {
     secondaryVoltage: { ...splitQuantity(secondary.voltage, 'V'), color: 'voltage' },
+    power: splitQuantity(secondary.power, 'W'),
     primaryPower: splitQuantity(primary.power, 'W'),
     secondaryPower: splitQuantity(secondary.power, 'W'),
     primaryCurrent: { ...splitQuantity(primary.current, 'A'), color: 'current' },

@@ -13,7 +13,7 @@ import {
 import type { TransformerParameters } from './parameters';
 
 /** The SI values that are drawn at half of full scale. */
-const HALF_SCALE = { flux: 4.5e-3, current: 0.5, ampereTurns: 10, power: 8 };
+const HALF_SCALE = { flux: 4.5e-3, current: 0.5, ampereTurns: 10, power: 3 };
 const COMPRESSION_EXPONENT = 0.8;
 const MAXIMUM_FLUX_LINE_COUNT = 5;
 /** The range of the particles' amplitude, in canvas units. */

@@ -22,10 +22,10 @@ export const CIRCUIT_HALF_HEIGHT = 45;
 export const OUTWARD_SIGN: Record<WindingName, 1 | -1> = { primary: -1, secondary: 1 };
 /** Distances from the canvas's center line. */
 const DEVICE_OFFSET = 160;
-const LEAD_BEND_OFFSETS = { inner: 118, outer: 128 };
+const LEAD_BEND_OFFSETS = { inner: 120, outer: 129 };
 const LEAD_CORNER_RADIUS = 12;
 
-const COIL_RADIUS = 29;
+const COIL_RADIUS = 31;
 /** Positive, since the core is seen from above. */
 const COIL_BULGE = 6;
 const MAXIMUM_LOOP_PITCH = 9;

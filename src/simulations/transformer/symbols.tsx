@@ -7,7 +7,7 @@ import { CORE_DEPTH, createCoreLoopPath, getDeviceCenter, LIMB_WIDTH } from './g
 
 const REAR_LAMINATION_COUNT = 5;
 const CORE_FACE_PATH = createCoreLoopPath(0) + createCoreLoopPath(LIMB_WIDTH);
-const DARK_STEEL = { lit: '#46537A', shaded: '#262F4D', edge: '#36415F', seam: '#121829', rim: '#7382AD' };
+const DARK_STEEL = { lit: '#46537A', shaded: '#262F4D', edge: '#46527A', seam: '#0E1424', rim: '#7382AD' };
 const LIGHT_STEEL = { lit: '#E6EAF4', shaded: '#BFC8DC', edge: '#AAB4CC', seam: '#727E9E', rim: '#727E9E' };
 const SOURCE_RADIUS = 17;
 

@@ -17,7 +17,8 @@ export const en = {
     secondary: { voltage: 'V₂ (RMS)', current: 'I₂ (RMS)', turns: 'Secondary: {{turns}}' },
   },
   readouts: {
-    secondaryVoltage: 'Output V₂ (RMS)',
+    secondaryVoltage: 'Secondary V₂ (RMS)',
+    power: 'Power P₁ = P₂',
     primaryPower: 'Power in P₁',
     secondaryPower: 'Power out P₂',
     primaryCurrent: 'Primary I₁ (RMS)',
@@ -35,7 +36,7 @@ export const en = {
       description: 'Graph of the primary and secondary voltages against time: two sine waves in phase.',
     },
     withFlux: {
-      title: 'Voltage in {{voltageUnit}}, and below it core flux in {{fluxUnit}}, against time',
+      title: 'Voltage in {{voltageUnit}} (top) and core flux in {{fluxUnit}}',
       description:
         'Graph against time. The primary and secondary voltages are sine waves in phase, and the core flux is a quarter cycle behind them.',
     },
@@ -53,7 +54,7 @@ export const en = {
     secondaryPower: { name: 'Power out', meaning: 'Energy the lamp takes each second' },
     loadResistance: { name: 'Load resistance', meaning: 'Resistance of the lamp' },
     frequency: { name: 'Frequency', meaning: 'Cycles of the source each second' },
-    peakFlux: { name: 'Peak flux', meaning: 'The most field that passes through the core' },
+    peakFlux: { name: 'Peak flux', meaning: 'Largest amount of field in the core' },
   },
   headings: {
     turns: 'Count the turns',
@@ -73,14 +74,14 @@ export const en = {
     energy:
       'A transformer passes energy along and adds none. Power is voltage times current, and it is the same on both sides. So the side with the higher voltage always has the smaller current.',
     picture:
-      'The dots show the current, and the lines in the core show the magnetic field. The arrows B₁ and B₂ are the fields of the two currents, which always push against each other. Since the voltage and current never hold still, the numbers are RMS values: the steady values that would light the lamp just as brightly.',
+      'The dots show the current, and the lines in the core show the magnetic field. The arrows B₁ and B₂ are the fields of the two currents, which always cancel. The field left in the core comes from a tiny extra current, too small to draw. Since the voltage and current never hold still, the numbers are RMS values: the steady values that would light the lamp just as brightly.',
   },
   highSchool: {
     principle:
       'The iron core guides the same magnetic flux Φ through every turn of both coils. When it changes by ΔΦ in a time Δt, Faraday’s law gives each coil an induced EMF ε in proportion to its turns. In the primary, ε₁ balances the source. In the secondary, ε₂ drives the lamp. Divide one by the other and the flux drops out.',
     power:
       'An ideal transformer neither stores nor wastes energy, so the power in equals the power out. Whatever factor multiplies the voltage must divide the current. This is why power lines run at high voltage: the same power needs less current, and the wires heat far less.',
-    lenz: 'By Lenz’s law, the field B₂ of the secondary current opposes the field B₁ of the primary current: the two arrows run opposite ways around the core. The source then supplies just enough current to cancel B₂ and keep the flux as it was. Lower the load resistance: both currents grow, and Φ₀ stays the same.',
+    lenz: 'By Lenz’s law, the field B₂ of the secondary current opposes the field B₁ of the primary current: the two arrows run opposite ways around the core. The source then supplies just enough current to cancel B₂ and keep the flux as it was. (The flux itself needs only a tiny extra current, which is not drawn.) Lower the load resistance: both currents grow, and Φ₀ stays the same.',
     rms: 'The readouts are RMS values, the steady voltage and current that would deliver the same mean power. The graph shows the instantaneous voltages v₁ and v₂, whose peaks are √2 times as large. Notice that they peak as the flux passes through zero, where it changes fastest.',
   },
   university: {
@@ -88,9 +89,9 @@ export const en = {
       'With perfect coupling, one flux Φ links every turn, and a winding of N turns has the induced EMF −N dΦ/dt. The windings have no resistance, so each terminal voltage is equal and opposite to that EMF. Here v is the potential of the upper terminal relative to the lower, and Φ is positive clockwise. The ratio holds at every instant, and therefore for the RMS values.',
     flux: 'The source imposes v₁, so the flux is its integral, whatever the load. For a sinusoid with ω = 2πf, it lags by a quarter cycle, and its amplitude is proportional to V₁/(fN₁). Iron saturates near 1.5 to 2 T, so a lower frequency needs a thicker core or more turns, and direct current cannot be transformed at all.',
     ampereTurns:
-      'Apply Ampère’s law around a core of length l, cross-section A and permeability μ, with i₁ entering its upper terminal and i₂ leaving. As μ → ∞, the magnetizing current that sustains Φ vanishes, and the load currents’ fields B₁ and B₂ cancel exactly. That is why the flux can peak while both drawn currents are zero.',
+      'Apply Ampère’s law around a core of length L, cross-section A and permeability μ, with i₁ entering its upper terminal and i₂ leaving. As μ → ∞, the magnetizing current that sustains Φ vanishes, and the load currents’ fields B₁ and B₂ cancel exactly. That is why the flux can peak while both drawn currents are zero.',
     power:
-      'Multiplying the two ratios gives v₁i₁ = v₂i₂ at every instant: the field energy Φ²l/(2μA) vanishes, so the core stores nothing. To the source, transformer and load look like a single resistance, scaled by the square of the turns ratio. This is the basis of impedance matching.',
+      'Multiplying the two ratios gives v₁i₁ = v₂i₂ at every instant: the field energy Φ²L/(2μA) vanishes, so the core stores nothing. To the source, transformer and load look like a single resistance, scaled by the square of the turns ratio. This is the basis of impedance matching.',
   },
   examples: {
     stepUp: { title: 'Step up', description: '100 turns to 200: twice the voltage' },
@@ -101,7 +102,7 @@ export const en = {
   questions: {
     middleSchool: {
       prompt:
-        'You connect 100 V to a primary coil of 100 turns. The secondary coil has 200 turns. What voltage does the lamp get?',
+        'You connect a 100 V alternating source to a primary coil of 100 turns. The secondary coil has 200 turns. What voltage does the lamp get?',
       answers: { halved: '50 V', unchanged: '100 V', doubled: '200 V' },
       reason: '100 V across 100 turns is 1 V for each turn. The secondary has 200 turns, so it gives 200 V.',
     },
