@@ -91,24 +91,23 @@ const CurrentArrow = observer(function CurrentArrow({ store }: HallProps): React
   );
 });
 
-/** Names the carriers. While the overheating caption shows, presentation mode has no room for both. */
+/** The carriers' name and the overheating caption. Presentation mode has room for only one of them. */
 const Captions = observer(function Captions({ store, translate }: HallProps): ReactElement {
   const carrierType = selectValue(() => store.parameters.carrierType);
   const carrierSign = selectValue(() => computeSigns(store.parameters).carrierCharge);
   const showsWarning = selectValue(() => isOverheating(store.parameters));
   const { isPresenting } = useViewport();
   const lineHeight = 1.2 * useLabelFontSize(13);
-  const left = isPresenting ? MARGIN : LEFT;
   const legendY = BOTTOM + 1 + lineHeight;
   const lastLineY = CANVAS_SIZE.height - MARGIN - lineHeight / 2;
-  const warningProps = { x: left, color: 'error', anchor: 'start' } as const;
+  const warningProps = { x: isPresenting ? MARGIN : LEFT, color: 'error', anchor: 'start' } as const;
   return (
     <>
       {!(isPresenting && showsWarning) && (
         <>
-          <Charge x={left + 7} y={legendY} sign={carrierSign} radius={7} />
+          <Charge x={LEFT + 7} y={legendY} sign={carrierSign} radius={7} />
           <TextLabel
-            x={left + 20}
+            x={LEFT + 20}
             y={legendY}
             text={translate(`parameters.carrierType.${carrierType}`)}
             anchor="start"

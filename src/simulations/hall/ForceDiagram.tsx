@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { Defs, Ellipse, G, RadialGradient, Stop } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { MathLabel } from '../../drawing/labels';
@@ -31,8 +31,9 @@ interface VectorProps {
   readonly testID: string;
 }
 
+/** Returns whole units, so that most slider steps leave the diagram unchanged. */
 function computeArrowLength(level: number): number {
-  return interpolateLinearly(MINIMUM_ARROW_LENGTH, MAXIMUM_ARROW_LENGTH, level);
+  return Math.round(interpolateLinearly(MINIMUM_ARROW_LENGTH, MAXIMUM_ARROW_LENGTH, level));
 }
 
 function Vector({ direction, length, color, testID }: VectorProps): ReactElement {
@@ -45,7 +46,7 @@ function Vector({ direction, length, color, testID }: VectorProps): ReactElement
 }
 
 /** Fades out the carriers that pass behind the diagram, so that its labels stay legible. */
-function Backdrop(): ReactElement {
+const Backdrop = memo(function Backdrop(): ReactElement {
   const { surfaceVariant } = usePalette();
   const id = useId();
   return (
@@ -65,7 +66,7 @@ function Backdrop(): ReactElement {
       />
     </>
   );
-}
+});
 
 const ElectricForce = observer(function ElectricForce({
   store,

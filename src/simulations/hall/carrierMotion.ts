@@ -5,6 +5,7 @@
 import { clamp, createIndices, wrapToPeriod } from '../../physics/scalars';
 import type { Point } from '../../types/geometry';
 import type { SimulationState } from '../../types/simulation';
+import { CARRIER_LAYOUT } from './carrierLayout';
 import { computeCarrierCount, computeDrawnSpeed } from './displayScales';
 import { computeSigns, type HallSigns } from './model';
 import { CHOICE_NAMES, type HallParameters } from './parameters';
@@ -23,11 +24,7 @@ export const SETTLED_TRAVEL = 3;
 /** The travel over which the unbalanced force falls to 1/e. */
 const RELAXATION_TRAVEL = 0.2;
 /** The displacement in y of a carrier that is on the track for the whole build-up. */
-const FULL_DEFLECTION = 1.2;
-/** The largest |y| at which a carrier enters. */
-const ENTRY_LIMIT = 0.9;
-/** Irrational steps spread any number of carriers evenly. With this pair, no two of 40 overlap. */
-const SEQUENCE_STEP = { x: (1 + Math.sqrt(5)) / 2, y: Math.sqrt(14) };
+const FULL_DEFLECTION = 1;
 const TRAIL_SEGMENT_COUNT = 3;
 
 export function advanceCarriers(
@@ -72,9 +69,8 @@ export function computeBuildUp(travelSinceSwitch: number): number {
  * Returns a carrier's present position, followed by its earlier positions over `trailLength`. The sideways
  * velocity is proportional to the unbalanced force, 1 − build-up, and its integral is a difference of build-ups.
  */
-function traceCarrier(index: number, model: HallModel, signs: HallSigns, trailLength: number): Point[] {
-  const x = wrapToPeriod(index * SEQUENCE_STEP.x + model.driftPhase, 1);
-  const entryY = ENTRY_LIMIT * (2 * wrapToPeriod(0.5 + index * SEQUENCE_STEP.y, 1) - 1);
+function traceCarrier(origin: Point, model: HallModel, signs: HallSigns, trailLength: number): Point[] {
+  const x = wrapToPeriod(origin.x + model.driftPhase, 1);
   const travelSinceEntry = signs.driftVelocity === 1 ? x : 1 - x;
   const buildUpAtEntry = computeBuildUp(model.travelSinceSwitch - travelSinceEntry);
   return createIndices(TRAIL_SEGMENT_COUNT + 1).map((pointIndex) => {
@@ -83,7 +79,7 @@ function traceCarrier(index: number, model: HallModel, signs: HallSigns, trailLe
       FULL_DEFLECTION * (computeBuildUp(model.travelSinceSwitch - distanceBehind) - buildUpAtEntry);
     return {
       x: x - signs.driftVelocity * distanceBehind,
-      y: clamp(entryY + signs.magneticForce * deflection, -1, 1),
+      y: clamp(origin.y + signs.magneticForce * deflection, -1, 1),
     };
   });
 }
@@ -91,7 +87,7 @@ function traceCarrier(index: number, model: HallModel, signs: HallSigns, trailLe
 /** Returns the recent path of each drawn carrier, from its present position backward. */
 export function traceCarriers(model: HallModel, parameters: HallParameters, trailLength: number): Point[][] {
   const signs = computeSigns(parameters);
-  return createIndices(computeCarrierCount(parameters)).map((index) =>
-    traceCarrier(index, model, signs, trailLength),
+  return CARRIER_LAYOUT.slice(0, computeCarrierCount(parameters)).map((origin) =>
+    traceCarrier(origin, model, signs, trailLength),
   );
 }

@@ -9,7 +9,8 @@ const [REFERENCE_SPEED, REFERENCE_FIELD] = [0.6, 0.3];
 const HALF_SCALE_DECADES = 1.5;
 /** Track lengths per second. */
 const [MINIMUM_DRAWN_SPEED, MAXIMUM_DRAWN_SPEED] = [0.055, 0.5];
-const [MINIMUM_CARRIER_COUNT, MAXIMUM_CARRIER_COUNT] = [8, 40];
+const MINIMUM_CARRIER_COUNT = 8;
+export const MAXIMUM_CARRIER_COUNT = 40;
 
 /** Maps a magnitude into (0, 1), strictly increasing and steepest at `reference`, which maps to 0.5. */
 function compressMagnitude(value: number, reference: number): number {

@@ -71,8 +71,8 @@ describe('for electrons at 2 A to the right, 1.5 T into the screen, 1e24 m⁻³ 
   );
 
   test.each([
-    ['middleSchool', ['−8.01 × 10¹ C/m²', '2 A', '−1.5 T', '−8.01 × 10¹ C/m²', '+37.4 mV']],
-    ['highSchool', ['6 × 10⁻¹⁹ N', '3.74 V/m', '−2.5 m/s', '2 A', '−1.5 T', '−8.01 × 10¹ C/m²', '+37.4 mV']],
+    ['middleSchool', ['−80.1 C/m²', '2 A', '−1.5 T', '−80.1 C/m²', '+37.4 mV']],
+    ['highSchool', ['6 × 10⁻¹⁹ N', '3.74 V/m', '−2.5 m/s', '2 A', '−1.5 T', '−80.1 C/m²', '+37.4 mV']],
     ['university', ['3.74 V/m', '−6.24 × 10⁻⁶ m³/C', '2 A', '−1.5 T', '0.5 mm', '+37.4 mV']],
   ])('the %s explanation shows the values', (level, expectedValues) => {
     const formulas = getExplanationFormulas(hall, createContext(hall, { level, parameters }));

@@ -41,6 +41,7 @@ const B = colorize('flux', 'B');
 const E = colorize('positive', 'E');
 const n = colorize('primary', 'n');
 const HALL_FRACTION = tex`\frac{${I}${B}}{${n}qt}`;
+const EXPANDED_HALL_FRACTION = tex`\frac{${I} × ${B}}{${n} × q × t}`;
 
 export function formatHallVoltage(parameters: HallParameters): string {
   return formatQuantity(computeHallVoltage(parameters), 'V', { isSigned: true });
@@ -74,7 +75,7 @@ export function createFormulas(parameters: HallParameters): HallFormulas {
   const hallCoefficient = typesetValue(values.hallCoefficient);
   const thickness = typesetValue(values.thickness);
   const force = typesetValue(formatScientific(Math.abs(computeMagneticForce(parameters)), 'N'), 'charge');
-  const sheetCharge = formatScientific(computeSheetCharge(parameters), 'C/m²');
+  const sheetCharge = typesetValue(formatQuantity(computeSheetCharge(parameters), 'C/m²'));
   const product = tex`${typesetValue(values.current, 'current')} × ${typesetFactor(values.fluxDensity, 'flux')}`;
   const [velocityVector, electricVector, magneticVector] = [
     tex`\bold{v}`,
@@ -85,9 +86,9 @@ export function createFormulas(parameters: HallParameters): HallFormulas {
     lorentzForce: tex`${colorize('charge', 'F')} = \abs{qv${B}} = ${force}`,
     forceBalance: tex`q${E} = qv${B} \quad ${E} = v${B} = ${hallField}`,
     driftVelocity: tex`v = \frac{${I}}{${n}qwt} = ${typesetValue(values.driftVelocity)}`,
-    sheetCharge: tex`${n} × q × t = ${typesetValue(sheetCharge)}`,
-    division: tex`${HALL_VOLTAGE_SYMBOL} = ${I} × ${B} ÷ (${n} × q × t) = ${product} ÷ (${typesetValue(sheetCharge)}) = ${hallVoltage}`,
-    substitution: tex`${HALL_VOLTAGE_SYMBOL} = ${E}w = ${HALL_FRACTION} = \frac{${product}}{${typesetValue(sheetCharge)}} = ${hallVoltage}`,
+    sheetCharge: tex`${n} × q × t = ${sheetCharge}`,
+    division: tex`${HALL_VOLTAGE_SYMBOL} = ${EXPANDED_HALL_FRACTION} = \frac{${product}}{${sheetCharge}} = ${hallVoltage}`,
+    substitution: tex`${HALL_VOLTAGE_SYMBOL} = ${E}w = ${HALL_FRACTION} = \frac{${product}}{${sheetCharge}} = ${hallVoltage}`,
     equationOfMotion: tex`q(${electricVector} + ${velocityVector} × ${magneticVector}) - \frac{m${velocityVector}}{τ} = 0`,
     hallField: tex`${colorize('positive', 'E_y')} = v_x${B} = \frac{J_x${B}}{${n}q} = ${hallField}`,
     hallCoefficient: tex`${HALL_COEFFICIENT_SYMBOL} = \frac{${colorize('positive', 'E_y')}}{J_x${B}} = \frac{1}{${n}q} = ${hallCoefficient}`,
@@ -96,7 +97,7 @@ export function createFormulas(parameters: HallParameters): HallFormulas {
 }
 
 const EXPRESSION_BY_LEVEL: Record<ExplanationLevel, string> = {
-  middleSchool: tex`\frac{${I} × ${B}}{${n} × q × t}`,
+  middleSchool: EXPANDED_HALL_FRACTION,
   highSchool: HALL_FRACTION,
   university: tex`${HALL_COEFFICIENT_SYMBOL}\frac{${I}${B}}{t} = ${HALL_FRACTION}`,
 };

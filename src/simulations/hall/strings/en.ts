@@ -34,13 +34,13 @@ export const en = {
     carrierDensity: { name: 'Carrier density', meaning: 'Moving charges in each cubic meter' },
     carrierCharge: { name: 'Carrier charge', meaning: 'Positive for a hole, negative for an electron' },
     thickness: { name: 'Thickness', meaning: 'Size of the slab along the magnetic field' },
-    width: { name: 'Width', meaning: 'Distance between the two edges, fixed here' },
+    width: { name: 'Width', meaning: 'Fixed distance between the two edges' },
     driftVelocity: {
       name: 'Drift velocity',
       meaning: 'Mean velocity of the carriers, positive to the right',
     },
     hallField: { name: 'Hall field', meaning: 'Electric field of the edge charges, positive upward' },
-    hallCoefficient: { name: 'Hall coefficient', meaning: 'A property of the material, with the sign of q' },
+    hallCoefficient: { name: 'Hall coefficient', meaning: 'Set by the material; has the sign of q' },
   },
   headings: {
     balance: 'Why the paths straighten',

@@ -11,7 +11,7 @@ export const ja: JapaneseStrings<HallStrings> = {
     thickness: '厚さ',
     carrierType: { label: 'キャリア', holes: '正孔', electrons: '電子' },
     currentSign: { label: '電流', '1': '右向き →', '-1': '← 左向き' },
-    fieldSign: { label: '磁場', '1': '⊙ 手前向き', '-1': '⊗ 奥向き' },
+    fieldSign: { label: '磁場', '1': '⊙ 手前へ', '-1': '⊗ 奥へ' },
   },
   canvas: {
     field: { '1': '奥から手前', '-1': '手前から奥' },
