@@ -72,7 +72,7 @@ export const en = {
     conductivity:
       'Each species i contributes its charge density times its velocity. Both factors change sign with the charge, so every term of σ is positive. Avogadro’s constant converts concentration to number density. The bulk stays neutral, since any excess charge is screened within a Debye length, about 1 nm at 0.1 mol/L. The potential therefore obeys Laplace’s equation, and the field between the plates is uniform.',
     diffusion:
-      'The mobility rises with temperature mainly because η falls; the model uses a linear fit, with T in kelvins. The collisions that cause the drag also drive Brownian motion, so the Einstein relation ties the diffusion coefficient D to μ through Boltzmann’s constant. Diffusion spreads an ion as √t while drift carries it as t, so random motion dominates over short times and drift over long ones.',
+      'The mobility rises with temperature mainly because η falls; the model uses a linear fit, with T in kelvins. The collisions that cause the drag also drive Brownian motion, so the Einstein relation ties the diffusion coefficient D to μ through Boltzmann’s constant. Over a time t, displacement by diffusion grows as √t and displacement by drift as t, so random motion dominates over short times and drift over long ones.',
   },
   examples: {
     doubleVoltage: {
