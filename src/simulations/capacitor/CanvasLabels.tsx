@@ -92,11 +92,10 @@ export const CurrentArrow = observer(function CurrentArrow({
 export const StatusRow = observer(function StatusRow({ store, translate }: CapacitorProps): ReactElement {
   const { isPresenting } = useViewport();
   const flowState = selectValue(() => getFlowState(store.sampledState));
-  const slowdown = computeSlowdown(store.parameters);
+  const slowdown = selectValue(() => computeSlowdown(store.parameters));
+  const chargingMode = selectValue(() => store.parameters.chargingMode);
   const noticeProps = { x: CANVAS_SIZE.width - STATUS_MARGIN, y: STATUS_Y, anchor: 'end' } as const;
-  const slowdownText = translate(isPresenting ? 'canvas.shortSlowMotion' : 'canvas.slowMotion', {
-    factor: formatNumber(slowdown, { significantDigits: isPresenting ? 2 : 3 }),
-  });
+  const factor = formatNumber(slowdown, { significantDigits: isPresenting ? 2 : 3 });
   return (
     <>
       <Badge
@@ -107,13 +106,14 @@ export const StatusRow = observer(function StatusRow({ store, translate }: Capac
         anchor="start"
         isBold
       />
-      {slowdown > 1 && <Badge {...noticeProps} text={slowdownText} />}
-      {slowdown === 1 && !isPresenting && (
-        <TextLabel
+      {slowdown > 1 && (
+        <Badge
           {...noticeProps}
-          text={translate(`canvas.tapHint.${store.parameters.chargingMode}`)}
-          fontSize={12}
+          text={translate(isPresenting ? 'canvas.shortSlowMotion' : 'canvas.slowMotion', { factor })}
         />
+      )}
+      {slowdown === 1 && !isPresenting && (
+        <TextLabel {...noticeProps} text={translate(`canvas.tapHint.${chargingMode}`)} fontSize={12} />
       )}
     </>
   );

@@ -5,28 +5,18 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { G } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { DotGrid } from '../../drawing/DotGrid';
-import { MathLabel, TextLabel } from '../../drawing/labels';
 import { Battery } from '../../drawing/symbols/Battery';
 import { Glow } from '../../drawing/symbols/Glow';
 import { useViewport } from '../../drawing/viewport';
 import { WireParticles } from '../../drawing/WireParticles';
-import { formatQuantity } from '../../i18n/formatQuantity';
 import { computeLogarithmicFraction } from '../../physics/scalars';
 import { selectValue } from '../../stores/selectValue';
 import { toggleChargingMode } from './actions';
 import { ComponentLabels, CurrentArrow, StatusRow } from './CanvasLabels';
-import {
-  BATTERY_CENTER,
-  CAPACITOR_CENTER,
-  PARTICLE_BOUNDS,
-  PARTICLE_ROUTES,
-  PLATE_BOUNDS,
-  RESISTOR_CENTER,
-} from './geometry';
+import { BATTERY_CENTER, PARTICLE_BOUNDS, PARTICLE_ROUTES, RESISTOR_CENTER } from './geometry';
+import { LiveCapacitor } from './LiveCapacitor';
 import { getLiveSample } from './model';
-import { computePlateWidth, PlateCharges, Plates, PlateTint, SIGNS_PER_ROW } from './Plates';
 import type { CapacitorProps, CapacitorStoreProps } from './types';
-import { useHeldScale } from './useHeldScale';
 import { ChangeoverSwitch, Wires } from './Wiring';
 
 /** Canvas units a second for each ampere: the default 500 µA moves the particles at 220 units a second. */
@@ -41,24 +31,18 @@ const GLOW_BOUNDS = {
   width: 2 * GLOW_ASPECT_RATIO * GLOW_RADIUS,
   height: 2 * GLOW_RADIUS,
 };
-/** The capacitor voltage at which the plates have 63% of their full color. */
-const TINT_VOLTAGE = 1.5;
+/** The glow is quantized, so that a settled circuit stops redrawing it. */
+const GLOW_LEVEL_COUNT = 100;
 /** In points. A finger that moves farther is not tapping. */
 const MAXIMUM_TAP_DISTANCE = 16;
 
-/** Intensities are rounded to this step, so that a settled circuit stops redrawing. */
-function roundIntensity(intensity: number): number {
-  return Math.round(100 * intensity) / 100;
-}
-
 const ResistorGlow = observer(function ResistorGlow({ store }: CapacitorStoreProps): ReactElement {
-  const intensity = selectValue(() => {
+  const level = selectValue(() => {
     const { current, resistorVoltage } = getLiveSample(store);
-    return roundIntensity(
-      computeLogarithmicFraction(current * resistorVoltage, DIMMEST_POWER, BRIGHTEST_POWER),
-    );
+    const heat = computeLogarithmicFraction(current * resistorVoltage, DIMMEST_POWER, BRIGHTEST_POWER);
+    return Math.round(GLOW_LEVEL_COUNT * heat);
   });
-  return <Glow x={0} y={0} radius={GLOW_RADIUS} intensity={intensity} />;
+  return <Glow x={0} y={0} radius={GLOW_RADIUS} intensity={level / GLOW_LEVEL_COUNT} />;
 });
 
 const Particles = observer(function Particles({ store }: CapacitorStoreProps): ReactElement {
@@ -68,51 +52,6 @@ const Particles = observer(function Particles({ store }: CapacitorStoreProps): R
       travel={SPEED_PER_AMPERE * store.model.currentIntegral}
       speed={SPEED_PER_AMPERE * getLiveSample(store).current * store.speed}
     />
-  );
-});
-
-const LiveTint = observer(function LiveTint({
-  store,
-  width,
-}: CapacitorStoreProps & { readonly width: number }): ReactElement {
-  const intensity = selectValue(() =>
-    roundIntensity(1 - Math.exp(-getLiveSample(store).voltage / TINT_VOLTAGE)),
-  );
-  return <PlateTint width={width} intensity={intensity} />;
-});
-
-/** Each sign stands for a fixed charge, which a key states, so the signs stay when only V₀ or C changes. */
-const Capacitor = observer(function Capacitor({ store, translate }: CapacitorProps): ReactElement {
-  const { isPresenting } = useViewport();
-  const { capacitance, sourceVoltage } = store.parameters;
-  const peakCharge = selectValue(() => Math.max(capacitance * sourceVoltage, store.model.segmentStartCharge));
-  const chargePerSign = useHeldScale(peakCharge / SIGNS_PER_ROW);
-  // During a drag the sampled charge can predate `peakCharge`, so it is limited to it.
-  const signCount = selectValue(() =>
-    Math.round(Math.min(getLiveSample(store.sampledState).charge, peakCharge) / chargePerSign),
-  );
-  const width = computePlateWidth(capacitance);
-  const { x, y } = CAPACITOR_CENTER;
-  return (
-    <>
-      <CanvasLayer bounds={PLATE_BOUNDS}>
-        <Plates width={width} />
-        <LiveTint store={store} width={width} />
-        <PlateCharges width={width} signCount={signCount} />
-      </CanvasLayer>
-      <CanvasLayer>
-        {signCount > 0 && <MathLabel x={x + width / 2 + 9} y={y} source="E" color="positive" fontSize={16} />}
-        {!isPresenting && (
-          <TextLabel
-            x={x - width / 2 - 10}
-            y={y + 32}
-            text={translate('canvas.signKey', { charge: formatQuantity(chargePerSign, 'C') })}
-            anchor="end"
-            fontSize={12}
-          />
-        )}
-      </CanvasLayer>
-    </>
   );
 });
 
@@ -154,7 +93,7 @@ export const CapacitorCanvas = observer(function CapacitorCanvas(props: Capacito
       <CanvasLayer bounds={PARTICLE_BOUNDS} maximumPixelRatio={1.5}>
         <Particles store={store} />
       </CanvasLayer>
-      <Capacitor {...props} />
+      <LiveCapacitor {...props} />
       <CanvasLayer>
         <Battery {...BATTERY_CENTER} positiveSide="top" />
         <ChangeoverSwitch chargingMode={chargingMode} />

@@ -1,11 +1,12 @@
+import { compareStructural } from 'mobx';
 import { observer, useLocalObservable } from 'mobx-react-lite';
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
 import { selectValue } from '../../stores/selectValue';
 import { snapCursor } from './cursor';
 import { CursorMarker, PaneValues, TimeConstantMarker } from './GraphAnnotations';
-import { type GraphCursor, PANES } from './graphPanes';
+import { type CursorProps, type GraphCursor, type OverlayProps, PANES } from './graphPanes';
 import { GraphTime } from './GraphTime';
 import { LivePoints, RecordedTraces } from './GraphTraces';
 import { getReferenceSegment } from './model';
@@ -25,6 +26,19 @@ function createCursor(): GraphCursor {
     },
   };
 }
+
+/** `Graph` creates new plots on every render, so they are compared by value. */
+const Overlay = memo(function Overlay({ store, plots, cursor }: OverlayProps & CursorProps): ReactElement {
+  return (
+    <>
+      <RecordedTraces store={store} plots={plots} />
+      <TimeConstantMarker store={store} plots={plots} />
+      <LivePoints store={store} plots={plots} />
+      <CursorMarker store={store} plots={plots} cursor={cursor} />
+      <PaneValues store={store} plots={plots} cursor={cursor} />
+    </>
+  );
+}, compareStructural);
 
 export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorProps): ReactElement {
   const { store, translate } = props;
@@ -68,15 +82,7 @@ export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorP
       onCursorChange={(seconds) =>
         cursor.moveTo(seconds === undefined ? undefined : snapCursor(seconds, timeScale))
       }
-      renderOverlay={(plots) => (
-        <>
-          <RecordedTraces store={store} plots={plots} />
-          <TimeConstantMarker store={store} plots={plots} />
-          <LivePoints store={store} plots={plots} />
-          <CursorMarker store={store} plots={plots} cursor={cursor} />
-          <PaneValues store={store} plots={plots} cursor={cursor} />
-        </>
-      )}
+      renderOverlay={(plots) => <Overlay store={store} plots={plots} cursor={cursor} />}
     />
   );
 });

@@ -4,11 +4,12 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useMinimumFontSize } from '../../components/layoutContexts';
 import { formatQuantity } from '../../i18n/formatQuantity';
+import { selectValue } from '../../stores/selectValue';
 import { countTimeConstants, decrementCursor, incrementCursor, type TimeScale } from './cursor';
 import { formatSample, formatSeconds } from './formulas';
 import type { CursorProps } from './graphPanes';
 import { sampleGraphs } from './trace';
-import type { CapacitorProps } from './types';
+import type { CapacitorProps, CapacitorStoreProps } from './types';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** In multiples of the font size. It keeps the header from wrapping and unwrapping as the text changes. */
@@ -22,17 +23,25 @@ function formatCursorTime(seconds: number, timeConstant: number): string {
   return `${multiple === 1 ? '' : multiple}τ = ${formatSeconds(seconds)}`;
 }
 
+const LiveTime = observer(function LiveTime({ store }: CapacitorStoreProps): ReactElement {
+  const time = formatQuantity(store.sampledState.model.secondsSinceToggle, 's');
+  return <AppText variant="overline">{`t = ${time}`}</AppText>;
+});
+
 /** The time that the graphs' values refer to. A screen reader adjusts it to move the cursor by τ. */
 export const GraphTime = observer(function GraphTime(
   props: CapacitorProps & CursorProps & TimeScale,
 ): ReactElement {
   const { store, translate, cursor, timeConstant } = props;
-  const state = store.sampledState;
-  const seconds = cursor.seconds;
-  const isLive = seconds === undefined;
-  const time = isLive
-    ? formatQuantity(state.model.secondsSinceToggle, 's')
-    : formatCursorTime(seconds, timeConstant);
+  const { seconds } = cursor;
+  const reading = selectValue(() =>
+    seconds === undefined
+      ? undefined
+      : {
+          ...formatSample(sampleGraphs(store.sampledState, seconds)),
+          time: formatCursorTime(seconds, timeConstant),
+        },
+  );
 
   function moveCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const getNextSeconds = nativeEvent.actionName === 'increment' ? incrementCursor : decrementCursor;
@@ -44,17 +53,17 @@ export const GraphTime = observer(function GraphTime(
       accessible
       accessibilityRole="adjustable"
       aria-label={translate('graph.cursor')}
-      aria-valuetext={
-        isLive
-          ? translate('graph.cursorOff')
-          : translate('graph.cursorValue', { ...formatSample(sampleGraphs(state, seconds)), time })
-      }
+      aria-valuetext={reading ? translate('graph.cursorValue', reading) : translate('graph.cursorOff')}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={moveCursor}
       testID="graph-time"
       style={[styles.container, { minWidth: MINIMUM_WIDTH * useMinimumFontSize() }]}
     >
-      <AppText variant="overline" color={isLive ? 'onSurface' : 'primary'}>{`t = ${time}`}</AppText>
+      {reading ? (
+        <AppText variant="overline" color="primary">{`t = ${reading.time}`}</AppText>
+      ) : (
+        <LiveTime store={store} />
+      )}
     </View>
   );
 });

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Capacitor',
   subject: 'RC time constant',
-  explanationTitle: 'Charging and discharging',
+  explanationTitle: 'The RC circuit',
   parameters: {
     resistance: 'Resistance',
     capacitance: 'Capacitance',
@@ -61,7 +61,7 @@ export const en = {
     energy: { name: 'Stored energy', meaning: 'Held in the field between the plates' },
     startCharge: { name: 'Initial charge', meaning: 'When the switch or a slider last moved' },
     finalCharge: { name: 'Final charge', meaning: 'CV₀ when charging, 0 when discharging' },
-    segmentTime: { name: 'Relaxation interval', meaning: 'Since the switch or a slider last moved' },
+    segmentTime: { name: 'Time since the change', meaning: 'Since the switch or a slider last moved' },
   },
   headings: {
     slowing: 'Fast at first, then slow',
@@ -73,7 +73,7 @@ export const en = {
   },
   middleSchool: {
     principle:
-      'A capacitor is two metal plates that do not touch. The battery moves charge from one plate to the other by way of the wires, so one becomes + and the other −. The more charge they hold, the higher the voltage between them. Capacitance tells you how much charge each volt stores.',
+      'A capacitor is two metal plates that do not touch. The battery moves charge from one plate to the other by way of the wires, so one becomes + and the other −. The more charge they hold, the higher the voltage between them. Capacitance tells you how much charge each volt stores: one microfarad (µF) stores one microcoulomb (µC) for each volt.',
     slowing:
       'Think of pumping up a tire: the first strokes are easy, then the air inside pushes back. The charge on the plates pushes back against the battery in the same way. Only the push that is left over drives current through the resistor, so the current fades, and it stops when the capacitor’s voltage matches the battery’s.',
     timeConstant:
@@ -85,9 +85,9 @@ export const en = {
     principle:
       'The plates hold charges +Q and −Q, in proportion to the voltage V between them. The resistor gets whatever voltage is left around the loop: V₀ − V with the battery connected, and −V without it. So the current that changes Q shrinks as Q nears its final value.',
     timeConstant:
-      'At its starting current V₀/R, the battery would deliver the full charge CV₀ in a time RC, whatever V₀ is. That time is the time constant τ. The current does not keep up that pace, so each τ closes only 63% of the gap that remains: 63%, 86%, 95%, 98%, 99%. Drag across the graphs to read the values at each multiple of τ.',
+      'At its starting current V₀/R, the battery would deliver the full charge CV₀ in a time RC, whatever V₀ is. That time is the time constant τ. The current does not keep up that pace, so each τ delivers only 63% of the charge that is still missing: 63%, 86%, 95%, 98%, 99%. Drag across the graphs to read the values at each multiple of τ.',
     charging:
-      'A gap that shrinks by the same factor in equal times is an exponential. The factor for each τ is 1/e = 0.368, where e = 2.718…. The shaded area under the current graph is the charge delivered so far.',
+      'The missing charge shrinks by the same factor in equal times, which makes the curve an exponential. The factor for each τ is 1/e = 0.368, where e is about 2.718. The shaded area under the current graph is the charge delivered so far.',
     discharging:
       'Starting from full, charge and voltage decay with the same τ, because the current passes through the same resistor. It now leaves the upper plate, so it is negative.',
     energy:
@@ -97,7 +97,7 @@ export const en = {
     principle:
       'Kirchhoff’s loop rule with I = dQ/dt gives a linear first-order equation. Its right side is V₀ with the battery in the loop, and 0 without it. The resistor keeps the current finite, so Q is continuous through every change, while I can jump. If C changes, V jumps too.',
     timeConstant:
-      'The deviation from equilibrium obeys d(Q − Q∞)/dt = −(Q − Q∞)/RC. It decays exponentially from either side, and τ = RC is the only time scale: the tangent at any point reaches Q∞ exactly τ later, and the half-life is τ ln 2. When Q₀ exceeds CV₀, the current is negative even with the battery connected.',
+      'The deviation of Q from its final value shrinks at a rate equal to itself divided by RC. It decays exponentially from either side, and τ = RC is the only time scale: the tangent at any point reaches the final value exactly τ later, and the half-life is τ ln 2. When Q₀ exceeds CV₀, the current is negative even with the battery connected.',
     energy:
       'To charge the capacitor from empty, the battery does work CV₀². Half is stored in the field and half is dissipated, whatever the value of R: a smaller resistor takes a higher power for a proportionally shorter time.',
     gap: 'No charge crosses the gap. Between plates of area A, in a medium of permittivity ε, Gauss’s law gives E = Q/εA. The changing field therefore carries a displacement current equal to the current in the wires. This is the term that Maxwell added to Ampère’s law.',
