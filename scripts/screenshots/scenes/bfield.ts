@@ -1,0 +1,15 @@
+import { createExampleScene, createFieldScenes } from '../fieldScenes';
+import type { Scene } from '../scene';
+
+export const SCENES: Scene[] = [
+  ...createFieldScenes({
+    type: 'bfield',
+    exampleKey: 'attracting',
+    sourcePosition: { x: 0.73, y: 0.5 },
+    maximumCount: 10,
+    overlayName: 'showsNeedles',
+  }),
+  ...['repelling', 'sideBySide', 'rightAngle', 'halbachArray'].map((key) =>
+    createExampleScene('bfield', key),
+  ),
+];

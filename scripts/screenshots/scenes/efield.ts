@@ -1,0 +1,15 @@
+import { createExampleScene, createFieldScenes } from '../fieldScenes';
+import type { Scene } from '../scene';
+
+export const SCENES: Scene[] = [
+  ...createFieldScenes({
+    type: 'efield',
+    exampleKey: 'quadrupole',
+    sourcePosition: { x: 0.72, y: 0.28 },
+    maximumCount: 20,
+    overlayName: 'showsEquipotentials',
+  }),
+  ...['dipole', 'likeCharges', 'parallelPlates', 'zeroPotential'].map((key) =>
+    createExampleScene('efield', key),
+  ),
+];

@@ -1,0 +1,49 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
+import { LayerChips } from '../../drawing/field/LayerChips';
+import { SelectionButtons } from '../../drawing/field/SelectionButtons';
+import { splitQuantity } from '../../i18n/formatQuantity';
+import { splitAngle } from './formulas';
+import { computeCompassReading, MAXIMUM_MAGNET_COUNT, reverseMagnet } from './model';
+import type { MagneticProps } from './types';
+
+function getReadouts({ store, translate }: MagneticProps): Readout[] {
+  const { parameters, model } = store.sampledState;
+  const { fluxDensity, angle } = computeCompassReading(model.sources, model.probePosition);
+  const compassReadouts: Readout[] = [
+    {
+      name: 'fluxDensity',
+      label: translate('readouts.fluxDensity'),
+      color: 'flux',
+      ...splitQuantity(fluxDensity, 'T'),
+    },
+    { name: 'fieldAngle', label: translate('readouts.fieldAngle'), ...splitAngle(angle) },
+  ];
+  return [
+    ...(parameters.showsProbe ? compassReadouts : []),
+    {
+      name: 'magnetCount',
+      label: translate('readouts.magnetCount'),
+      number: String(model.sources.length),
+      unit: `/ ${MAXIMUM_MAGNET_COUNT}`,
+    },
+  ];
+}
+
+export function MagneticReadouts(props: MagneticProps): ReactElement {
+  return <ReadoutGrid getReadouts={() => getReadouts(props)} />;
+}
+
+export function MagneticPanel(props: MagneticProps): ReactElement {
+  return (
+    <>
+      <MagneticReadouts {...props} />
+      <LayerChips store={props.store} />
+    </>
+  );
+}
+
+export function MagneticToolbarActions(props: MagneticProps): ReactElement {
+  return <SelectionButtons {...props} reverseSource={reverseMagnet} reverseIcon={ArrowLeftRight} />;
+}

@@ -1,0 +1,7 @@
+import type { SimulationContext, SimulationViewProps } from '../../types/simulation';
+import type { MagneticModel } from './model';
+import type { MagneticParameters } from './parameters';
+import type { MagneticStrings } from './strings/en';
+
+export type MagneticProps = SimulationViewProps<MagneticParameters, MagneticModel, MagneticStrings>;
+export type MagneticContext = SimulationContext<MagneticParameters, MagneticModel, MagneticStrings>;

@@ -1,0 +1,53 @@
+import Diff from 'lucide-react-native/icons/diff';
+import type { ReactElement } from 'react';
+import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
+import { LayerChips } from '../../drawing/field/LayerChips';
+import { SelectionButtons } from '../../drawing/field/SelectionButtons';
+import { splitQuantity } from '../../i18n/formatQuantity';
+import { computeFieldStrength, computePotential, MAXIMUM_CHARGE_COUNT, reverseCharge } from './model';
+import type { ElectricProps } from './types';
+
+function getReadouts({ store, translate }: ElectricProps): Readout[] {
+  const { parameters, model } = store.sampledState;
+  const { sources, probePosition } = model;
+  const probeReadouts: Readout[] = [
+    {
+      name: 'fieldStrength',
+      label: translate('readouts.fieldStrength'),
+      color: 'positive',
+      ...splitQuantity(computeFieldStrength(sources, probePosition), 'V/m'),
+    },
+    {
+      name: 'potential',
+      label: translate('variables.potential.name'),
+      color: 'voltage',
+      ...splitQuantity(computePotential(sources, probePosition), 'V'),
+    },
+  ];
+  return [
+    ...(parameters.showsProbe ? probeReadouts : []),
+    {
+      name: 'chargeCount',
+      label: translate('readouts.chargeCount'),
+      number: String(sources.length),
+      unit: `/ ${MAXIMUM_CHARGE_COUNT}`,
+    },
+  ];
+}
+
+export function ElectricReadouts(props: ElectricProps): ReactElement {
+  return <ReadoutGrid getReadouts={() => getReadouts(props)} />;
+}
+
+export function ElectricPanel(props: ElectricProps): ReactElement {
+  return (
+    <>
+      <ElectricReadouts {...props} />
+      <LayerChips store={props.store} />
+    </>
+  );
+}
+
+export function ElectricToolbarActions(props: ElectricProps): ReactElement {
+  return <SelectionButtons {...props} reverseSource={reverseCharge} reverseIcon={Diff} />;
+}

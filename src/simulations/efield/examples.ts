@@ -1,0 +1,45 @@
+import { createIndices } from '../../physics/scalars';
+import type { SimulationExample } from '../../types/simulation';
+import type { Charge, ElectricModel } from './model';
+import type { ElectricParameters } from './parameters';
+
+type ChargeRow = readonly [x: number, y: number, chargeSign: 1 | -1];
+
+function createCharges(...rows: ChargeRow[]): Charge[] {
+  return rows.map(([x, y, chargeSign], index) => ({ id: String(index + 1), x, y, chargeSign }));
+}
+
+function createPlate(y: number, chargeSign: 1 | -1): ChargeRow[] {
+  return createIndices(9).map((index) => [(18 + 8 * index) / 100, y, chargeSign]);
+}
+
+const CENTER = { x: 0.5, y: 0.5 };
+const DIPOLE = createCharges([0.3, 0.5, 1], [0.7, 0.5, -1]);
+
+export const EXAMPLES: readonly SimulationExample<ElectricParameters, ElectricModel>[] = [
+  { key: 'dipole', model: { sources: DIPOLE } },
+  {
+    key: 'likeCharges',
+    model: { sources: createCharges([0.3, 0.5, 1], [0.7, 0.5, 1]), probePosition: CENTER },
+  },
+  {
+    key: 'parallelPlates',
+    model: {
+      sources: createCharges(...createPlate(0.66, 1), ...createPlate(0.34, -1)),
+      probePosition: CENTER,
+    },
+  },
+  {
+    key: 'quadrupole',
+    model: { sources: createCharges([0.28, 0.72, 1], [0.72, 0.72, -1], [0.72, 0.28, 1], [0.28, 0.28, -1]) },
+  },
+  {
+    key: 'singleCharge',
+    model: { sources: createCharges([0.3, 0.5, 1]), probePosition: { x: 0.8, y: 0.5 } },
+  },
+  {
+    key: 'zeroPotential',
+    parameters: { showsEquipotentials: true },
+    model: { sources: DIPOLE, probePosition: CENTER },
+  },
+];

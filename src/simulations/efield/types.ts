@@ -1,0 +1,7 @@
+import type { SimulationContext, SimulationViewProps } from '../../types/simulation';
+import type { ElectricModel } from './model';
+import type { ElectricParameters } from './parameters';
+import type { ElectricStrings } from './strings/en';
+
+export type ElectricProps = SimulationViewProps<ElectricParameters, ElectricModel, ElectricStrings>;
+export type ElectricContext = SimulationContext<ElectricParameters, ElectricModel, ElectricStrings>;
