@@ -83,7 +83,7 @@ export const FieldPlanes = observer(function FieldPlanes({ store }: WaveProps): 
       {showsElectricField && (
         <MathLabel
           x={ELECTRIC_CORNER.x - 9}
-          y={ELECTRIC_CORNER.y + 16}
+          y={ELECTRIC_CORNER.y + 2}
           source="E"
           color="positive"
           anchor="end"

@@ -67,7 +67,14 @@ function EnergyBeam({ beam, arrowheads }: EnergyPaths): ReactElement {
   const palette = usePalette();
   return (
     <>
-      <Path d={beam} fill={palette.glow} fillOpacity={0.6} testID="energy-beam" />
+      <Path
+        d={beam}
+        fill={palette.glow}
+        fillOpacity={0.42}
+        stroke={palette.current}
+        strokeLinejoin="round"
+        testID="energy-beam"
+      />
       <Path
         d={arrowheads}
         fill="none"

@@ -29,7 +29,7 @@ const ARROW_POSITIONS = createIndices(ARROW_COUNT).map(
   (index) => ((index + 0.5) * AXIS_LENGTH) / ARROW_COUNT,
 );
 /** In canvas units. */
-const [ARROWHEAD_LENGTH, ENERGY_ARROWHEAD_LENGTH] = [4.6, 6];
+const [ARROWHEAD_LENGTH, ENERGY_ARROWHEAD_LENGTH] = [4.6, 7];
 const ARROWHEAD_WIDTH_RATIO = 0.55;
 /** Half the thickness of the energy beam where S is 1, on the scale of the fields. */
 const BEAM_HALF_THICKNESS = 0.2;
@@ -120,6 +120,7 @@ export function createMeanEnergyPaths(waveform: Waveform): EnergyPaths {
       projectPoint(AXIS_LENGTH, halfThickness),
       projectPoint(AXIS_LENGTH, -halfThickness),
       projectPoint(0, -halfThickness),
+      projectPoint(0, halfThickness),
     ]),
     arrowheads: createEnergyArrowheads(MEAN_ARROWHEAD_POSITIONS),
   };

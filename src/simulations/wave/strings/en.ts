@@ -35,8 +35,8 @@ export const en = {
     frequency: { name: 'Frequency', meaning: 'Crests passing a point each second' },
     amplitude: { name: 'Amplitude', meaning: 'Strength of the field at a crest' },
     period: { name: 'Period', meaning: 'Time for one full oscillation' },
-    intensity: { name: 'Intensity', meaning: 'Mean energy flow, taken as 1 at amplitude 1' },
-    lightSpeed: { name: 'Speed of light', meaning: 'In a vacuum. On the screen it is 1 unit/s' },
+    intensity: { name: 'Intensity', meaning: 'Mean energy flow; 1 at full amplitude' },
+    lightSpeed: { name: 'Speed of light', meaning: 'The same for every wave in a vacuum' },
     wavenumber: { name: 'Wavenumber', meaning: 'Change of phase per unit length' },
     angularFrequency: { name: 'Angular frequency', meaning: 'Change of phase each second' },
   },
@@ -53,7 +53,7 @@ export const en = {
     },
     energy: {
       heading: 'The wave carries energy',
-      text: 'Sunlight warms your skin because the wave brings energy with it. Switch on “Energy flow” to see which way it goes; scientists call this arrow the Poynting vector, S. A wave twice as tall carries four times the energy.',
+      text: 'Sunlight warms your skin because the wave brings energy with it. Switch on “Energy flow” to see which way it goes; scientists call this arrow the Poynting vector, S. The yellow band is thick where the flow is strong. Twice the amplitude carries four times the energy.',
     },
   },
   highSchool: {
@@ -69,7 +69,7 @@ export const en = {
     },
     energy: {
       heading: 'The Poynting vector',
-      text: 'The Poynting vector S gives the energy that crosses each square meter each second. Curl the fingers of your right hand from E to B, and your thumb points along it. Both fields grow with the amplitude, so the mean flow, the intensity, grows with its square.',
+      text: 'The Poynting vector S gives the energy that crosses each square meter each second. Curl the fingers of your right hand from E to B, and your thumb points along it. “Energy flow” shows its size as the thickness of a band. Both fields grow with the amplitude, so the mean flow, the intensity, grows with its square.',
     },
   },
   university: {
@@ -85,7 +85,7 @@ export const en = {
     },
     energy: {
       heading: 'The Poynting vector',
-      text: 'Poynting’s theorem identifies S as the flux of field energy, which E and B share equally in this wave. S varies as the square of the cosine, so it pulses at twice the frequency and never points backward. Its time average ⟨S⟩ is half its peak; I is that average relative to its value at A = 1. An absorbing surface facing the wave feels a pressure ⟨S⟩/c.',
+      text: 'Poynting’s theorem identifies S as the flux of field energy, which E and B share equally in this wave. S, drawn as the thickness of the band, varies as the square of the cosine, so it pulses at twice the frequency and never points backward. Its time average ⟨S⟩ is half its peak; I is that average relative to its value at A = 1. An absorbing surface facing the wave feels a pressure ⟨S⟩/c.',
     },
   },
   examples: {
