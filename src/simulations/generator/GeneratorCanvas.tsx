@@ -19,6 +19,7 @@ export const CANVAS_SIZE = { width: 400, height: 280 };
 const ROTOR_BOUNDS = { x: 110, y: 4, width: 188, height: 262 };
 /** From the label to each slip ring. */
 const RING_LEADER_PATH = 'M180 212L166 226L180 240';
+const MAXIMUM_LONG_NOTICE_FONT_SIZE = 14;
 const NOTICE_POSITIONS = {
   long: { slowMotion: { x: 8, y: 260, anchor: 'start' }, meanBrightness: { x: 336, y: 269 } },
   short: { slowMotion: { x: 8, y: 240, anchor: 'start' }, meanBrightness: { x: 316, y: 264, anchor: 'end' } },
@@ -51,17 +52,22 @@ function PartLabels({ translate }: GeneratorProps): ReactElement {
   );
 }
 
-/** Says where the picture departs from true time. Presentation mode has room for one word each. */
+/** Says where the picture departs from true time. Enlarged text has room for one word each. */
 const Notices = observer(function Notices({ store, translate }: GeneratorProps): ReactElement {
   const isSlowed = selectValue(() => isSlowMotion(store.parameters));
   const isLampAveraged = selectValue(() => exceedsFlashLimit(store));
-  const variant = useViewport().isPresenting ? 'short' : 'long';
+  const variant = useViewport().minimumFontSize > MAXIMUM_LONG_NOTICE_FONT_SIZE ? 'short' : 'long';
   const { slowMotion, meanBrightness } = NOTICE_POSITIONS[variant];
   return (
     <>
       {isSlowed && <Badge {...slowMotion} text={translate(`canvas.slowMotion.${variant}`)} />}
       {isLampAveraged && (
-        <TextLabel {...meanBrightness} text={translate(`canvas.meanBrightness.${variant}`)} fontSize={12} />
+        <TextLabel
+          {...meanBrightness}
+          text={translate(`canvas.meanBrightness.${variant}`)}
+          color="onSurface"
+          fontSize={12}
+        />
       )}
     </>
   );

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
+import { GraphTrace } from '../../components/graph/overlays';
 import { createTracePath, type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
 import { ParameterToggle } from '../../components/parameters/ParameterToggle';
 import { formatQuantity } from '../../i18n/formatQuantity';
+import { removeRoundingError } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
 import { computeCursorTime, exceedsFlashLimit } from './animation';
 import { computeEmf, computeFlux, computeFrequency, computePeakEmf, computePeakFlux } from './model';
@@ -14,6 +16,8 @@ import type { GeneratorProps } from './types';
 const MINIMUM_CYCLE_COUNT = 2;
 const MINIMUM_INTERVAL_COUNT = 120;
 const MINIMUM_INTERVALS_PER_CYCLE = 12;
+/** The peak at the minimum of every slider, in volts. */
+const SMALLEST_PEAK_EMF = 1e-3;
 const PANE_HEIGHT = 76;
 const MARKER_RADIUS = 4;
 
@@ -49,11 +53,20 @@ const EmfTrace = observer(function EmfTrace({ store, emfPlot, intervalCount }: O
   const { voltage } = usePalette();
   const { parameters } = store;
   const timeLimit = emfPlot.xAxis.maximum;
-  const endTime = exceedsFlashLimit(store)
-    ? timeLimit
-    : computeCursorTime(parameters, store.model.phase, timeLimit);
+  const computeY = (time: number): number => computeEmf(parameters, parameters.angularFrequency * time);
+  if (exceedsFlashLimit(store)) {
+    return (
+      <GraphTrace
+        plot={emfPlot}
+        color="voltage"
+        points={sampleFunction(computeY, 0, timeLimit, intervalCount)}
+        isFilled
+      />
+    );
+  }
+  const endTime = computeCursorTime(parameters, store.model.phase, timeLimit);
   const points = sampleFunction(
-    (time) => computeEmf(parameters, parameters.angularFrequency * time),
+    computeY,
     0,
     endTime,
     Math.max(1, Math.ceil((intervalCount * endTime) / timeLimit)),
@@ -96,6 +109,12 @@ const Cursor = observer(function Cursor({ store, emfPlot, fluxPlot }: OverlayPro
   );
 });
 
+/** No peak falls below a tenth of 10 mV, so a held axis would leave the smallest peak nearly flat. */
+function useEmfLimit(peakEmf: number): number {
+  const heldLimit = useAxisLimit(peakEmf);
+  return removeRoundingError(peakEmf) <= SMALLEST_PEAK_EMF ? SMALLEST_PEAK_EMF : heldLimit;
+}
+
 export const GeneratorGraph = observer(function GeneratorGraph({
   store,
   translate,
@@ -103,7 +122,7 @@ export const GeneratorGraph = observer(function GeneratorGraph({
   const { parameters } = store;
   const frequency = computeFrequency(parameters);
   const timeLimit = useAxisLimit(MINIMUM_CYCLE_COUNT / frequency);
-  const emfLimit = useAxisLimit(computePeakEmf(parameters));
+  const emfLimit = useEmfLimit(computePeakEmf(parameters));
   const fluxLimit = useAxisLimit(computePeakFlux(parameters));
   const emfAxis = createAxis({ minimum: -emfLimit, maximum: emfLimit, unit: 'V' });
   const fluxAxis = createAxis({ minimum: -fluxLimit, maximum: fluxLimit, unit: 'Wb' });

@@ -13,7 +13,7 @@ export const FIELD_LINE_WIDTH = 1.2;
 const [LIGHT, SHADOW] = ['#FFFFFF', '#000000'];
 
 /** `side` is −1 for the pole on the left and 1 for the pole on the right. */
-function PolePiece({ side }: { readonly side: -1 | 1 }): ReactElement {
+const PolePiece = memo(function PolePiece({ side }: { readonly side: -1 | 1 }): ReactElement {
   const palette = usePalette();
   const gradientId = useId();
   const [inner, outer] = [side * POLE.innerX, side * POLE.outerX];
@@ -66,7 +66,7 @@ function PolePiece({ side }: { readonly side: -1 | 1 }): ReactElement {
       />
     </>
   );
-}
+});
 
 /** The pole pieces and the whole length of each field line. The rotor is drawn over it. */
 export const Stator = memo(function Stator({ fluxDensity }: { readonly fluxDensity: number }): ReactElement {

@@ -8,7 +8,7 @@ import type { GeneratorParameters } from './parameters';
 const MAXIMUM_FLASHES_PER_SECOND = 3;
 const FLASHES_PER_TURN = 2;
 /** W */
-const HALF_BRIGHTNESS_POWER = 0.002;
+const HALF_BRIGHTNESS_POWER = 0.01;
 const MEAN_SAMPLE_COUNT = 32;
 /** The range of the charge's amplitude, in coulombs, and the particles' amplitude at its ends, in canvas units. */
 const [MINIMUM_CHARGE, MAXIMUM_CHARGE] = [1e-6, 10];
@@ -24,8 +24,8 @@ export function exceedsFlashLimit({ parameters, speed, isPaused }: Playback): bo
 
 /** Returns a brightness from 0 to 1. It saturates, because the peak power ranges from 1 nW to 1 MW. */
 export function computeBrightness(parameters: GeneratorParameters, phase: number): number {
-  const amplitude = Math.sqrt(computePower(parameters, phase) / HALF_BRIGHTNESS_POWER);
-  return amplitude / (1 + amplitude);
+  const power = computePower(parameters, phase);
+  return power / (power + HALF_BRIGHTNESS_POWER);
 }
 
 export function computeMeanBrightness(parameters: GeneratorParameters): number {

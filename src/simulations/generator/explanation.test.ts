@@ -15,10 +15,10 @@ function computeRatio(level, computeQuantity) {
 }
 
 test('the correct middleSchool answer is what the model does in the linked example', () => {
-  const changesByAnswer = { higher: [true, false], moreFrequent: [false, true], both: [true, true] };
+  const changesByAnswer = { lower: [true, false], lessFrequent: [false, true], both: [true, true] };
 
   const changes = [computePeakEmf, computeFrequency].map(
-    (computeQuantity) => computeRatio('middleSchool', computeQuantity) > 1,
+    (computeQuantity) => computeRatio('middleSchool', computeQuantity) < 1,
   );
 
   expect(changes).toEqual(changesByAnswer[generator.questions.middleSchool.correctAnswerKey]);

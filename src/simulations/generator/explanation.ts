@@ -6,9 +6,9 @@ import type { GeneratorContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
   middleSchool: {
-    answerKeys: ['higher', 'moreFrequent', 'both'],
+    answerKeys: ['lower', 'lessFrequent', 'both'],
     correctAnswerKey: 'both',
-    exampleKey: 'doubleSpeed',
+    exampleKey: 'halfSpeed',
   },
   highSchool: { answerKeys: ['greatest', 'zero', 'half'], correctAnswerKey: 'zero', exampleKey: 'slowTurn' },
   university: {

@@ -85,7 +85,7 @@ export const en = {
   },
   examples: {
     slowTurn: { title: 'Flux and EMF', description: 'A slow spin, with both curves on the graph' },
-    doubleSpeed: { title: 'Twice as fast', description: '12 rad/s: twice the peak, twice as often' },
+    halfSpeed: { title: 'Half as fast', description: '3 rad/s: half the peak, half as often' },
     strongAndSlow: {
       title: 'Strong and slow',
       description: '1 T at 3 rad/s: the same power for twice the torque',
@@ -95,14 +95,14 @@ export const en = {
   questions: {
     middleSchool: {
       prompt:
-        'A coil spins about once a second, and its voltage peaks at 3 V. You spin it twice as fast. What happens to the peaks on the graph?',
+        'A coil spins about once a second, and its voltage peaks at 3 V. You spin it half as fast. What happens to the peaks on the graph?',
       answers: {
-        higher: 'They only get higher',
-        moreFrequent: 'They only come more often',
-        both: 'They get higher and come more often',
+        lower: 'They only get lower',
+        lessFrequent: 'They only come less often',
+        both: 'They get lower and come less often',
       },
       reason:
-        'Each revolution takes half the time, so the peaks come twice as often. The field through the coil also changes twice as quickly, so they rise to 6 V.',
+        'Each revolution takes twice as long, so the peaks come half as often. The field through the coil also changes half as quickly, so they drop to 1.5 V.',
     },
     highSchool: {
       prompt:

@@ -82,17 +82,17 @@ export const ja: JapaneseStrings<GeneratorStrings> = {
   },
   examples: {
     slowTurn: { title: '磁束と起電力', description: 'ゆっくり回して、2つの曲線を比べる' },
-    doubleSpeed: { title: '2倍の速さ', description: '12 rad/s：最大値も周波数も2倍' },
+    halfSpeed: { title: '半分の速さ', description: '3 rad/s：最大値も周波数も半分' },
     strongAndSlow: { title: '強い磁石でゆっくり', description: '1 T、3 rad/s：電力は同じでトルクは2倍' },
     twentyFourVolts: { title: '24 V の発電機', description: '120 回巻き、毎分 400 回転' },
   },
   questions: {
     middleSchool: {
       prompt:
-        'コイルを1秒間に約1回転させると、電圧の最大値は 3 V でした。2倍の速さで回すと、グラフの山はどうなるでしょうか。',
-      answers: { higher: '高くなるだけ', moreFrequent: '数が増えるだけ', both: '高くなり、数も増える' },
+        'コイルを1秒間に約1回転させると、電圧の最大値は 3 V でした。半分の速さで回すと、グラフの山はどうなるでしょうか。',
+      answers: { lower: '低くなるだけ', lessFrequent: '数が減るだけ', both: '低くなり、数も減る' },
       reason:
-        '1回転の時間が半分になるので、山の数は2倍になります。コイルの中の磁界の変化も2倍速くなるので、山の高さは 6 V になります。',
+        '1回転の時間が2倍になるので、山の数は半分になります。コイルの中の磁界が変化する速さも半分になるので、山の高さは 1.5 V になります。',
     },
     highSchool: {
       prompt:
