@@ -15,14 +15,16 @@ const LICENSE_TEXT_SOURCES: Readonly<Record<string, string>> = {
 };
 
 /** Joins hard-wrapped lines, so that the text wraps to a phone's width. */
-function reflowText(text: string): string {
-  const paragraphs = text.split(/\r?\n\s*\n/).map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
-  return paragraphs.filter(Boolean).join('\n\n');
+function splitParagraphs(text: string): string[] {
+  return text
+    .split(/\r?\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
 }
 
 function readLicenseFile(directory: string): string | undefined {
   const fileName = readdirSync(directory).find((name) => LICENSE_FILE_NAME.test(name));
-  return fileName && reflowText(readFileSync(`${directory}/${fileName}`, 'utf8'));
+  return fileName && readFileSync(`${directory}/${fileName}`, 'utf8');
 }
 
 /** Returns a license's standard terms, without the copyright line of the package that they are read from. */
@@ -36,7 +38,12 @@ function readStandardTerms(name: string, license: string): string {
 
 function describePackage(directory: string): LicensedPackage {
   const { name, version, license } = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
-  return { name, version, license, text: readLicenseFile(directory) ?? readStandardTerms(name, license) };
+  return {
+    name,
+    version,
+    license,
+    paragraphs: splitParagraphs(readLicenseFile(directory) ?? readStandardTerms(name, license)),
+  };
 }
 
 const bundledDirectories = PHONE_PLATFORMS.flatMap((platform) =>

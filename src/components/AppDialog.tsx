@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Dialog, Portal } from 'react-native-paper';
+import { Button, Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n/localizationContext';
 import { PILL_RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
@@ -34,19 +34,21 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
   const width = Math.min(MAXIMUM_WIDTH, frame.width - 2 * SIDE_MARGIN);
   return (
     <Portal>
-      {/* Paper's Dialog fills its parent and ignores the keyboard, so the parent shrinks instead. */}
+      {/* Paper's Modal fills its parent and ignores the keyboard, so the parent shrinks instead. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={topOffset}
         style={StyleSheet.absoluteFill}
       >
         <View style={styles.visibleArea}>
-          <Dialog
+          <Modal
             visible
             dismissable={false}
             dismissableBackButton
             onDismiss={onCancel}
-            style={[styles.dialog, { width }]}
+            // Paper's Dialog is this Modal with an English label that it does not let a caller replace.
+            overlayAccessibilityLabel={translate('common.close')}
+            contentContainerStyle={[styles.dialog, { width, backgroundColor: palette.surface }]}
           >
             <ScrollView
               keyboardShouldPersistTaps="always"
@@ -79,7 +81,7 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
                 {confirmLabel}
               </Button>
             </View>
-          </Dialog>
+          </Modal>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -88,8 +90,8 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
 
 const styles = StyleSheet.create({
   visibleArea: { flex: 1 },
-  dialog: { alignSelf: 'center', maxHeight: '96%', marginHorizontal: 0, marginVertical: 0, borderRadius: 24 },
-  body: { flexGrow: 0, marginTop: 0 },
+  dialog: { alignSelf: 'center', maxHeight: '96%', borderRadius: 24 },
+  body: { flexGrow: 0 },
   content: { gap: 8, paddingHorizontal: 20, paddingTop: 20 },
   actions: {
     flexDirection: 'row',

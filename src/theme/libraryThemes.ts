@@ -1,13 +1,21 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import type { Theme } from './theme';
 
 const PAPER_FONTS = configureFonts({ config: { letterSpacing: 0 } });
 
-/** Assigns every MD3 color role, so that none of Paper's default colors shows. */
-export function createPaperTheme({ isDark, palette }: Theme): MD3Theme {
+/**
+ * Assigns every MD3 color role, so that none of Paper's default colors shows. PaperProvider fills in the
+ * other fields: importing its base themes would pull the whole library into the bundle.
+ */
+export function createPaperTheme({
+  isDark,
+  palette,
+}: Theme): Pick<MD3Theme, 'version' | 'dark' | 'fonts' | 'colors'> {
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    version: 3,
+    dark: isDark,
     fonts: PAPER_FONTS,
     colors: {
       primary: palette.primary,

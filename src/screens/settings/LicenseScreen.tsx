@@ -9,14 +9,14 @@ import { LICENSED_PACKAGES } from './licenses';
 import { SettingsPage, usePageContentStyle } from './SettingsPage';
 
 export function LicenseScreen({ route }: NativeStackScreenProps<RouteParameters, 'License'>): ReactElement {
-  const { name, version, license, text } = LICENSED_PACKAGES[route.params.packageIndex];
+  const { name, version, license, paragraphs } = LICENSED_PACKAGES[route.params.packageIndex];
   return (
     <SettingsPage title={name}>
       <ScrollView contentContainerStyle={usePageContentStyle()}>
         <SectionHeading title={`${version} · ${license}`} />
         <PanelCard style={styles.card}>
           <AppText selectable variant="label" testID="license-text">
-            {text}
+            {paragraphs.join('\n\n')}
           </AppText>
         </PanelCard>
       </ScrollView>

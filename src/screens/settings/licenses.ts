@@ -5,7 +5,8 @@ export interface LicensedPackage {
   readonly version: string;
   /** SPDX identifier. */
   readonly license: string;
-  readonly text: string;
+  /** Separate strings, because Hermes stores a paragraph that many licenses share only once. */
+  readonly paragraphs: readonly string[];
 }
 
 /** Written by `npm run generate:licenses`. */
