@@ -8,7 +8,6 @@ import { Coil } from '../../drawing/symbols/Coil';
 import { Lamp } from '../../drawing/symbols/Lamp';
 import { Wire } from '../../drawing/symbols/Wire';
 import { WireParticles } from '../../drawing/WireParticles';
-import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import type { Rectangle } from '../../types/geometry';
 import { CanvasLabels } from './CanvasLabels';
@@ -37,7 +36,7 @@ import {
   getFluxArrowheads,
   getPolaritySigns,
 } from './indicators';
-import { computeWindings, WINDING_NAMES, type WindingName } from './model';
+import { WINDING_NAMES, type WindingName } from './model';
 import { AlternatingSource, FluxArrowheads, FluxLines, IronCore } from './symbols';
 import type { TransformerProps } from './types';
 
@@ -60,7 +59,7 @@ function getAnimationState({ parameters, model, speed }: StoreProps['store']): A
 
 /** Call inside an `observer` component. */
 function useWindingGeometry(store: StoreProps['store'], windingName: WindingName): WindingGeometry {
-  const turnCount = selectValue(() => computeWindings(store.parameters)[windingName].turnCount);
+  const turnCount = store.parameters[`${windingName}TurnCount`];
   return useMemo(() => createWindingGeometry(windingName, turnCount), [windingName, turnCount]);
 }
 
