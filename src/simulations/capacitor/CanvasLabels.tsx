@@ -16,7 +16,7 @@ import type { CapacitorProps, CapacitorStoreProps } from './types';
 
 const VALUE_FONT_SIZE = 14;
 const MINIMUM_RESISTOR_WIDTH = 68;
-const ARROW_CENTER = { x: RESISTOR_CENTER.x - 20, y: RESISTOR_CENTER.y + 30 };
+const ARROW_CENTER = { x: RESISTOR_CENTER.x - 16, y: RESISTOR_CENTER.y + 35 };
 const ARROW_HALF_LENGTH = 20;
 const STATUS_MARGIN = 12;
 const STATUS_Y = CANVAS_SIZE.height - 20;
@@ -39,7 +39,7 @@ export const ComponentLabels = observer(function ComponentLabels({
   const values = formatComponents(store.parameters);
   const valueProps = { fontSize, isBold: true };
   // Presentation text is too wide for the space beside the battery's plates.
-  const batteryLabelOffset = isPresenting ? { x: 10, y: 32 } : { x: 29, y: 0 };
+  const batteryLabelOffset = isPresenting ? { x: 9, y: 32 } : { x: 29, y: 0 };
   return (
     <>
       <Resistor
@@ -95,7 +95,7 @@ export const StatusRow = observer(function StatusRow({ store, translate }: Capac
   const slowdown = selectValue(() => computeSlowdown(store.parameters));
   const chargingMode = selectValue(() => store.parameters.chargingMode);
   const noticeProps = { x: CANVAS_SIZE.width - STATUS_MARGIN, y: STATUS_Y, anchor: 'end' } as const;
-  const factor = formatNumber(slowdown, { significantDigits: isPresenting ? 2 : 3 });
+  const factor = formatNumber(slowdown);
   return (
     <>
       <Badge

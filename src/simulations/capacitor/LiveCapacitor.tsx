@@ -53,9 +53,9 @@ const PlateLayers = observer(function PlateLayers(props: CapacitorProps & SignPr
         <LiveTint store={store} width={width} />
         <LiveCharges {...props} />
       </CanvasLayer>
-      <CanvasLayer>
-        {hasField && <MathLabel x={x + width / 2 + 9} y={y} source="E" color="positive" fontSize={16} />}
-        {!isPresenting && (
+      {!isPresenting && (
+        <CanvasLayer>
+          {hasField && <MathLabel x={x + width / 2 + 9} y={y} source="E" color="positive" fontSize={16} />}
           <TextLabel
             x={x - width / 2 - 10}
             y={y + 32}
@@ -63,8 +63,8 @@ const PlateLayers = observer(function PlateLayers(props: CapacitorProps & SignPr
             anchor="end"
             fontSize={12}
           />
-        )}
-      </CanvasLayer>
+        </CanvasLayer>
+      )}
     </>
   );
 });

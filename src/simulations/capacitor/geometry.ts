@@ -6,7 +6,7 @@ import type { ChargingMode } from './parameters';
 
 export const CANVAS_SIZE = { width: 400, height: 216 };
 
-const [LEFT, RIGHT, TOP, BOTTOM] = [40, 312, 30, 170];
+const [LEFT, RIGHT, TOP, BOTTOM] = [34, 312, 30, 170];
 const MIDDLE = 102;
 const CORNER_RADIUS = 18;
 
@@ -15,7 +15,7 @@ export const RESISTOR_CENTER: Point = { x: 226, y: TOP };
 export const CAPACITOR_CENTER: Point = { x: RIGHT, y: MIDDLE };
 
 /** The pivot is on the resistor's side, so that both loops pass through the resistor. */
-export const SWITCH_PIVOT: Point = { x: 150, y: TOP };
+export const SWITCH_PIVOT: Point = { x: 152, y: TOP };
 /** Both contacts are one lever length, 45 units, from the pivot. */
 export const SWITCH_CONTACTS: Record<ChargingMode, Point> = {
   charge: { x: SWITCH_PIVOT.x - 45, y: TOP },

@@ -11,13 +11,13 @@ export const en = {
   canvas: {
     tapHint: { charge: 'Tap to discharge', discharge: 'Tap to charge' },
     slowMotion: 'Shown {{factor}}× slower',
-    shortSlowMotion: '{{factor}}× slower',
+    shortSlowMotion: '{{factor}}× slow',
     signKey: 'Each + is {{charge}}',
   },
   toggleAction: { charge: 'Switch to discharging', discharge: 'Switch to charging' },
   flowStates: {
     charging: 'Charging',
-    backflow: 'Flowing back',
+    backflow: 'Backflow',
     full: 'Charged',
     discharging: 'Discharging',
     empty: 'Empty',
