@@ -8,6 +8,9 @@ export const CardWidthContext = createContext(0);
 /** Presentation mode raises this. */
 export const MinimumFontSizeContext = createContext(MINIMUM_FONT_SIZE);
 
+/** The least total height of a graph's panes. Presentation mode raises this on a tablet. */
+export const MinimumPlotHeightContext = createContext(0);
+
 export function useCardWidth(): number {
   return useContext(CardWidthContext);
 }

@@ -93,7 +93,7 @@ describe('presentation mode', () => {
     await launchCircuit();
     await press('enter-presentation');
 
-    await press('choose-slider-resistance');
+    await press('next-slider');
 
     expect(screen.getAllByTestId(/^slider-/).map(({ props }) => props.testID)).toEqual(['slider-resistance']);
   });

@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CARD_PADDING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import type { ColorName } from '../../types/palette';
 import { AppText } from '../AppText';
-import { useCardWidth, useMinimumFontSize } from '../layoutContexts';
+import { MinimumPlotHeightContext, useCardWidth, useMinimumFontSize } from '../layoutContexts';
 import { PanelCard } from '../PanelCard';
 import type { Axis } from './axes';
 import { AxisLabels } from './AxisLabels';
@@ -51,13 +51,24 @@ interface GraphProps {
   readonly onCursorChange?: (x: number | undefined) => void;
 }
 
-function layOutPlots({ xAxis, panes }: GraphProps, width: number, fontSize: number): Plot[] {
+function layOutPlots(
+  { xAxis, panes }: GraphProps,
+  width: number,
+  fontSize: number,
+  minimumHeight: number,
+): Plot[] {
+  const stretch = Math.max(1, minimumHeight / panes.reduce((sum, { height }) => sum + height, 0));
   const x = LABEL_WIDTH * fontSize;
   let nextY = TOP_MARGIN * fontSize;
   return panes.map(({ yAxis, height }) => {
     // Enlarged labels need more height than the pane asks for.
     const labelsHeight = (yAxis.ticks.length - 1) * 1.2 * fontSize;
-    const bounds = { x, y: nextY, width: width - x - RIGHT_MARGIN, height: Math.max(height, labelsHeight) };
+    const bounds = {
+      x,
+      y: nextY,
+      width: width - x - RIGHT_MARGIN,
+      height: Math.max(stretch * height, labelsHeight),
+    };
     nextY += bounds.height + PANE_GAP * fontSize;
     return { bounds, xAxis, yAxis, fontSize };
   });
@@ -79,7 +90,7 @@ export function Graph(props: GraphProps): ReactElement {
   const palette = usePalette();
   const fontSize = useMinimumFontSize();
   const width = useCardWidth() - 2 * CARD_PADDING;
-  const plots = layOutPlots(props, width, fontSize);
+  const plots = layOutPlots(props, width, fontSize, useContext(MinimumPlotHeightContext));
   const [firstBounds, lastBounds] = [plots[0].bounds, plots[plots.length - 1].bounds];
   const bottom = lastBounds.y + lastBounds.height;
   const size = { width, height: bottom + BOTTOM_MARGIN * fontSize };

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSimulationTranslate, useTranslate } from '../../i18n/localizationContext';
 import { selectValue } from '../../stores/selectValue';
@@ -48,7 +48,10 @@ const ValueButton = observer(function ValueButton({
           title={label}
           parameter={parameter}
           value={value}
-          onSubmit={(typedValue) => store.setParameter(name, typedValue)}
+          onSubmit={(typedValue) => {
+            store.setParameter(name, typedValue);
+            return store.parameters[name] as number;
+          }}
           onClose={() => setDialogOpen(false)}
         />
       )}
@@ -58,7 +61,7 @@ const ValueButton = observer(function ValueButton({
 
 /** A labeled slider for a number parameter. Its value opens a dialog for typing. */
 export function ParameterSlider<Parameters, Model>(
-  props: ParameterControlProps<Parameters, Model>,
+  props: ParameterControlProps<Parameters, Model> & { readonly trackAccessory?: ReactNode },
 ): ReactElement {
   const store = eraseStoreTypes(props.store);
   const parameter = store.parameterDefinitions[props.name] as NumberParameter;
@@ -75,7 +78,10 @@ export function ParameterSlider<Parameters, Model>(
         </AppText>
         <ValueButton {...controlProps} />
       </View>
-      <SliderTrack {...controlProps} />
+      <View style={styles.trackRow}>
+        <SliderTrack {...controlProps} />
+        {props.trackAccessory}
+      </View>
     </View>
   );
 }
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
+  trackRow: { flexDirection: 'row', gap: 4 },
   symbol: { minWidth: 22 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
   valueButton: {

@@ -29,10 +29,19 @@ export const SliderTrack = observer(function SliderTrack({
   // Feeding `value` back during a drag makes the native thumb stutter, so it is held until release.
   const [heldValue, setHeldValue] = useState<number>();
   const value = selectValue(() => heldValue ?? (store.parameters[name] as number));
+  const [thumbResetCount, setThumbResetCount] = useState(0);
   const isDragging = heldValue !== undefined;
 
   // A rotation can unmount the slider before it reports the end of its drag.
   useEffect(() => (isDragging ? () => store.endGesture() : undefined), [isDragging, store]);
+
+  function endDrag(position: number): void {
+    setHeldValue(undefined);
+    // A simulation may limit the value. The native thumb follows only a changed prop, so it is mounted again.
+    if (findNearestStopIndex(stops, store.parameters[name] as number) + 1 !== Math.round(position)) {
+      setThumbResetCount(thumbResetCount + 1);
+    }
+  }
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
     store.setParameter(name, findAdjacentStop(stops, value, nativeEvent.actionName === 'increment' ? 1 : -1));
@@ -47,8 +56,10 @@ export const SliderTrack = observer(function SliderTrack({
       accessibilityActions={ADJUSTABLE_ACTIONS}
       onAccessibilityAction={adjustValue}
       testID={`adjustable-${name}`}
+      style={styles.track}
     >
       <Slider
+        key={thumbResetCount}
         accessible={false}
         importantForAccessibility="no"
         tapToSeek
@@ -64,7 +75,7 @@ export const SliderTrack = observer(function SliderTrack({
           }
         }}
         onValueChange={(position) => store.setParameter(name, stops[Math.round(position) - 1])}
-        onSlidingComplete={() => setHeldValue(undefined)}
+        onSlidingComplete={endDrag}
         minimumTrackTintColor={palette[parameter.color]}
         maximumTrackTintColor={palette.outline}
         thumbTintColor={palette[parameter.color]}
@@ -75,4 +86,4 @@ export const SliderTrack = observer(function SliderTrack({
   );
 });
 
-const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET_SIZE } });
+const styles = StyleSheet.create({ track: { flex: 1 }, slider: { height: TOUCH_TARGET_SIZE } });

@@ -6,7 +6,6 @@ import { convertToSuperscript, getDecimalExponent } from '../../i18n/formatQuant
 import { useTranslate } from '../../i18n/localizationContext';
 import { type NumberError, parseNumber } from '../../i18n/parseNumber';
 import { removeRoundingError } from '../../physics/scalars';
-import { constrainValue } from '../../stores/simulationStates';
 import type { NumberParameter } from '../../types/parameters';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -50,7 +49,8 @@ interface ValueDialogProps {
   readonly title: string;
   readonly parameter: NumberParameter;
   readonly value: number;
-  readonly onSubmit: (value: number) => void;
+  /** Applies a value, and returns the one that took effect. */
+  readonly onSubmit: (value: number) => number;
   readonly onClose: () => void;
 }
 
@@ -70,11 +70,10 @@ export function ValueDialog({ title, parameter, value, onSubmit, onClose }: Valu
       return;
     }
     const typedValue = removeRoundingError(parsed.value * unitScale);
-    const acceptedValue = constrainValue(parameter, typedValue);
-    onSubmit(acceptedValue);
+    const acceptedValue = onSubmit(typedValue);
     onClose();
-    if (typedValue < minimum || typedValue > maximum) {
-      const key = typedValue < minimum ? 'clampedToMinimum' : 'clampedToMaximum';
+    if (acceptedValue !== (notation === 'integer' ? Math.round(typedValue) : typedValue)) {
+      const key = typedValue < acceptedValue ? 'clampedToMinimum' : 'clampedToMaximum';
       showToast(translate(`valueDialog.${key}`, { value: formatParameter(parameter, acceptedValue) }));
     }
   }

@@ -7,7 +7,7 @@ import { Glow } from './Glow';
 export const LAMP_RADIUS = 15;
 export const LAMP_GLOW_RADIUS = 44;
 
-/** The circuit symbol of a lamp. A change of `brightness`, from 0 to 1, changes two nodes. */
+/** The circuit symbol of a lamp. A change of `brightness`, from 0 to 1, changes two nodes, or three as the cross darkens. */
 export const Lamp = memo(function Lamp({
   x,
   y,
@@ -24,12 +24,12 @@ export const Lamp = memo(function Lamp({
         cx={x}
         cy={y}
         r={LAMP_RADIUS}
-        fill="#FFE9A8"
+        fill={isDark ? palette.glow : '#FFE9A8'}
         fillOpacity={brightness}
         stroke={palette.current}
         strokeWidth={2}
       />
-      <Path d={cross} stroke={isDark ? '#C98A14' : palette.current} strokeWidth={2} />
+      <Path d={cross} stroke={isDark && brightness > 0.4 ? '#5C3A00' : palette.current} strokeWidth={2} />
     </>
   );
 });

@@ -60,7 +60,7 @@ export const en = {
     previousPreset: 'Previous saved setup',
     nextPreset: 'Next saved setup',
     noPresets: 'No saved setups',
-    chooseSlider: 'Choose the slider',
+    nextSlider: 'Show the next slider',
   },
   presets: {
     title: 'Presets',

@@ -62,7 +62,7 @@ export const ja: JapaneseStrings<AppStrings> = {
     previousPreset: '前の設定',
     nextPreset: '次の設定',
     noPresets: '保存した設定なし',
-    chooseSlider: 'スライダーを選ぶ',
+    nextSlider: '次のスライダーに切り替える',
   },
   presets: {
     title: 'プリセット',

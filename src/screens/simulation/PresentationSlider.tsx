@@ -1,64 +1,38 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FormulaSymbol } from '../../components/formula/FormulaSymbol';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { PanelCard } from '../../components/PanelCard';
 import { ParameterSlider } from '../../components/parameters/ParameterSlider';
-import { getSliderNames } from '../../components/parameters/SliderCard';
-import { Touchable } from '../../components/Touchable';
-import { useSimulationTranslate, useTranslate } from '../../i18n/localizationContext';
-import { PILL_RADIUS, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { usePalette } from '../../theme/theme';
-import type { NumberParameter } from '../../types/parameters';
+import { useTranslate } from '../../i18n/localizationContext';
+import { PANEL_PADDING } from '../../theme/metrics';
 import type { SimulationStoreProps } from './simulationContext';
 
-/** One slider, chosen by its symbol. */
-export function PresentationSlider({ store }: SimulationStoreProps): ReactElement | null {
+interface PresentationSliderProps extends SimulationStoreProps {
+  readonly name: string;
+  /** Undefined when the simulation has only one slider. */
+  readonly onChooseNext: (() => void) | undefined;
+}
+
+/** One slider, with a button that replaces it with the next. */
+export function PresentationSlider({ store, name, onChooseNext }: PresentationSliderProps): ReactElement {
   const translate = useTranslate();
-  const translateSimulation = useSimulationTranslate(store.type);
-  const palette = usePalette();
-  const names = getSliderNames(store);
-  const [chosenName, setChosenName] = useState(names[0]);
-  if (names.length === 0) {
-    return null;
-  }
+  const chooser = onChooseNext && (
+    <IconButton
+      icon={ChevronsUpDown}
+      label={translate('presentation.nextSlider')}
+      color="primary"
+      onPress={onChooseNext}
+      testID="next-slider"
+    />
+  );
   return (
-    <PanelCard>
-      <ParameterSlider key={chosenName} store={store} name={chosenName} />
-      {names.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label={translate('presentation.chooseSlider')}
-          style={[styles.chooser, { backgroundColor: palette.surfaceVariant }]}
-        >
-          {names.map((name) => (
-            <Touchable
-              key={name}
-              role="radio"
-              aria-checked={name === chosenName}
-              aria-label={translateSimulation(`parameters.${name}`)}
-              onPress={() => setChosenName(name)}
-              testID={`choose-slider-${name}`}
-              style={[styles.option, name === chosenName && { backgroundColor: palette.primary }]}
-            >
-              <FormulaSymbol
-                source={(store.parameterDefinitions[name] as NumberParameter).symbol}
-                color={name === chosenName ? 'onPrimary' : 'onSurface'}
-              />
-            </Touchable>
-          ))}
-        </View>
-      )}
+    <PanelCard style={styles.card}>
+      <ParameterSlider key={name} store={store} name={name} trackAccessory={chooser} />
     </PanelCard>
   );
 }
 
 const styles = StyleSheet.create({
-  chooser: { flexDirection: 'row', marginVertical: 4, borderRadius: PILL_RADIUS },
-  option: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: PILL_RADIUS,
-  },
+  card: { marginHorizontal: PANEL_PADDING, marginVertical: 6, paddingVertical: 4 },
 });

@@ -1,6 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
-import { MinimumFontSizeContext } from '../../components/layoutContexts';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { MinimumFontSizeContext, MinimumPlotHeightContext } from '../../components/layoutContexts';
+import { getSliderNames } from '../../components/parameters/SliderCard';
 import { useSimulationTranslate } from '../../i18n/localizationContext';
 import { useAppStores } from '../../stores/AppStores';
 import { PRESENTATION_FONT_SIZE } from '../../theme/metrics';
@@ -8,8 +10,11 @@ import { useAppNavigation } from '../routes';
 import { LiveFormula } from './LiveFormula';
 import { PresentationSlider } from './PresentationSlider';
 import { PresentationToolbar } from './PresentationToolbar';
+import { TABLET_MINIMUM_SIDE } from './screenLayout';
 import type { SimulationStoreProps } from './simulationContext';
 import { SimulationLayout } from './SimulationLayout';
+
+const TABLET_PLOT_HEIGHT = 280;
 
 /** The projector layout: large text, one slider, and the display kept on. */
 export function PresentationView({
@@ -20,6 +25,11 @@ export function PresentationView({
   const translate = useSimulationTranslate(store.type);
   const navigation = useAppNavigation();
   const { PresentationPanel } = store.definition;
+  const frame = useSafeAreaFrame();
+  const sliderNames = getSliderNames(store);
+  const [sliderIndex, setSliderIndex] = useState(0);
+  const chooseNextSlider = (): void => setSliderIndex((sliderIndex + 1) % sliderNames.length);
+  const isTablet = Math.min(frame.width, frame.height) >= TABLET_MINIMUM_SIDE;
 
   // The system's back action leaves presentation mode, not the simulation.
   usePreventRemove(true, onExit);
@@ -38,10 +48,20 @@ export function PresentationView({
         store={store}
         isPresenting
         toolbar={<PresentationToolbar store={store} onExit={onExit} />}
+        pinnedControl={
+          sliderNames.length > 0 && (
+            <PresentationSlider
+              store={store}
+              name={sliderNames[sliderIndex]}
+              onChooseNext={sliderNames.length > 1 ? chooseNextSlider : undefined}
+            />
+          )
+        }
       >
         <LiveFormula store={store} />
-        {PresentationPanel && <PresentationPanel store={store} translate={translate} />}
-        <PresentationSlider store={store} />
+        <MinimumPlotHeightContext value={isTablet ? TABLET_PLOT_HEIGHT : 0}>
+          {PresentationPanel && <PresentationPanel store={store} translate={translate} />}
+        </MinimumPlotHeightContext>
       </SimulationLayout>
     </MinimumFontSizeContext>
   );

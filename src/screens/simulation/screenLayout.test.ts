@@ -6,6 +6,7 @@ function layOutSquareCanvas(width, height) {
     insets: { top: 0, bottom: 0, left: 0, right: 0 },
     canvasSize: { width: 400, height: 400 },
     isPresenting: false,
+    pinnedHeight: 0,
   });
 }
 

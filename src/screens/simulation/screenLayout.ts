@@ -2,7 +2,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { clamp } from '../../physics/scalars';
 import type { Size } from '../../types/geometry';
 
-const TABLET_MINIMUM_SIDE = 600;
+export const TABLET_MINIMUM_SIDE = 600;
 const MINIMUM_PANEL_WIDTH = 320;
 const MAXIMUM_PANEL_WIDTH = 420;
 const PRESENTATION_MAXIMUM_PANEL_WIDTH = 480;
@@ -20,6 +20,8 @@ interface ScreenLayoutInputs {
   readonly insets: EdgeInsets;
   readonly canvasSize: Size;
   readonly isPresenting: boolean;
+  /** Height of the control that stays at the bottom, under the canvas in the wide layout. */
+  readonly pinnedHeight: number;
 }
 
 export function computeScreenLayout({
@@ -27,6 +29,7 @@ export function computeScreenLayout({
   insets,
   canvasSize,
   isPresenting,
+  pinnedHeight,
 }: ScreenLayoutInputs): ScreenLayout {
   const width = frame.width - insets.left - insets.right;
   const isLandscape = frame.width > frame.height && width >= 1.5 * MINIMUM_PANEL_WIDTH;
@@ -40,7 +43,10 @@ export function computeScreenLayout({
     return {
       isWide,
       panelWidth,
-      canvasRegion: { width: width - panelWidth, height: frame.height - insets.top - insets.bottom },
+      canvasRegion: {
+        width: width - panelWidth,
+        height: frame.height - insets.top - insets.bottom - pinnedHeight,
+      },
     };
   }
   const height = Math.min((width * canvasSize.height) / canvasSize.width, frame.height / 2);
