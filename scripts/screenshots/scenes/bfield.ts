@@ -5,7 +5,7 @@ export const SCENES: Scene[] = [
   ...createFieldScenes({
     type: 'bfield',
     exampleKey: 'attracting',
-    sourcePosition: { x: 0.73, y: 0.5 },
+    sourcePosition: { x: 0.72, y: 0.36 },
     maximumCount: 10,
     overlayName: 'showsNeedles',
   }),

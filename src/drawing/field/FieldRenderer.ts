@@ -4,7 +4,7 @@ import { createGrid, type Grid, mapGrid } from '../../physics/field/grid';
 import type { FieldLine, StepLimits } from '../../physics/field/traceFieldLine';
 import { traceFieldLines } from '../../physics/field/traceFieldLines';
 import type { Point, Rectangle } from '../../types/geometry';
-import { createContourPath, createLineArrowheadPath, createLinePath, PATH_SCALE } from './fieldPaths';
+import { createArrowheadsPath, createContourPath, createLinePath, PATH_SCALE } from './fieldPaths';
 
 export const BAND_COUNT = 14;
 
@@ -86,7 +86,7 @@ export class FieldRenderer<Source extends Point> {
       grid: this.grid,
       lines,
       linePath: lines.map(createLinePath).join(''),
-      arrowheadPath: lines.map(createLineArrowheadPath).join(''),
+      arrowheadPath: createArrowheadsPath(lines),
       bandPaths: bands.map(createContourPath),
     };
   }

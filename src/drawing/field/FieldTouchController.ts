@@ -1,12 +1,11 @@
 import {
   type Arrangement,
   clearSelection,
-  measureDistance,
   moveProbe,
   moveSource,
   type PlacedSource,
 } from '../../physics/field/arrangement';
-import { findNearestPoint } from '../../physics/field/traceFieldLines';
+import { findNearestPoint, measureDistance } from '../../physics/field/points';
 import type { Point } from '../../types/geometry';
 import type { ColorName } from '../../types/palette';
 import type { FieldController } from './types';

@@ -1,12 +1,15 @@
 import type { Contour } from '../../physics/field/contours';
+import { findNearestPoint, measureDistance } from '../../physics/field/points';
 import { type FieldLine, getLineLength, getLinePoint } from '../../physics/field/traceFieldLine';
+import type { Point } from '../../types/geometry';
 
 /** Field paths are in quarter-pixel integers: whole pixels wobble, and formatting decimals is slow. */
 export const PATH_SCALE = 4;
 
-const ARROWHEAD_HALF_LENGTH = 4.2;
-const ARROWHEAD_HALF_WIDTH = 3.3;
-const MINIMUM_LENGTH_FOR_ARROWHEAD = 24;
+const ARROWHEAD_HALF_LENGTH = 4.3;
+const ARROWHEAD_HALF_WIDTH = 3.1;
+const ARROWHEAD_CLEARANCE = 19;
+const MINIMUM_LENGTH_FOR_ARROWHEAD = 40;
 /** A line that does not join two sources has its arrowhead no farther than this from its seed. */
 const OPEN_LINE_ARROWHEAD_DISTANCE = 84;
 
@@ -30,13 +33,8 @@ export function createLinePath({ vertices }: FieldLine): string {
   return `M${round(vertices[0].x * PATH_SCALE)} ${round(vertices[0].y * PATH_SCALE)}Q${coordinates.join(' ')}`;
 }
 
-/** Returns a triangle, tip first, that points along the field. A short line has none. */
-export function createLineArrowheadPath(line: FieldLine): string {
-  const length = getLineLength(line);
-  if (length < MINIMUM_LENGTH_FOR_ARROWHEAD) {
-    return '';
-  }
-  const distance = line.ending === 'source' ? length / 2 : Math.min(length / 2, OPEN_LINE_ARROWHEAD_DISTANCE);
+/** Returns a triangle, tip first, that points along the field at `distance` from the line's seed. */
+function createTrianglePath(line: FieldLine, distance: number): string {
   const tip = getLinePoint(line, distance + line.direction * ARROWHEAD_HALF_LENGTH);
   const base = getLinePoint(line, distance - line.direction * ARROWHEAD_HALF_LENGTH);
   const aspectRatio = ARROWHEAD_HALF_WIDTH / (2 * ARROWHEAD_HALF_LENGTH);
@@ -51,4 +49,23 @@ export function createLineArrowheadPath(line: FieldLine): string {
     round((base.y - sideY) * PATH_SCALE),
   ];
   return `M${coordinates.join(' ')}Z`;
+}
+
+/** Returns an arrowhead for each line, except on short lines and where it would crowd an earlier one. */
+export function createArrowheadsPath(lines: readonly FieldLine[]): string {
+  const centers: Point[] = [];
+  let path = '';
+  for (const line of lines) {
+    const length = getLineLength(line);
+    const distance =
+      line.ending === 'source' ? length / 2 : Math.min(length / 2, OPEN_LINE_ARROWHEAD_DISTANCE);
+    const center = getLinePoint(line, distance);
+    const isCrowded =
+      centers.length > 0 && measureDistance(findNearestPoint(centers, center), center) < ARROWHEAD_CLEARANCE;
+    if (length >= MINIMUM_LENGTH_FOR_ARROWHEAD && !isCrowded) {
+      centers.push(center);
+      path += createTrianglePath(line, distance);
+    }
+  }
+  return path;
 }

@@ -1,7 +1,7 @@
 import { z, type ZodType } from 'zod';
 import type { Point } from '../../types/geometry';
 import { clamp, createIndices } from '../scalars';
-import { findNearestPoint } from './traceFieldLines';
+import { findNearestPoint, measureDistance } from './points';
 
 /** Positions are fractions of the canvas's side, from its lower left corner, with y up. */
 export interface PlacedSource extends Point {
@@ -40,10 +40,6 @@ export function createArrangementSchema<Source extends PlacedSource>(
       .refine((sources) => new Set(sources.map(({ id }) => id)).size === sources.length),
     probePosition: POSITION_SCHEMA,
   });
-}
-
-export function measureDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 export function clampToCanvas({ x, y }: Point): Point {

@@ -12,9 +12,9 @@ const LINE_COUNT = 12;
 const MIDDLE_INDEX = (LINE_COUNT - 1) / 2;
 /**
  * Along a line of a lone dipole, sin θ/√r is constant. The lines are evenly spaced in that invariant,
- * and the innermost loop passes 36 px from the center.
+ * and the innermost loop passes 52 px from the center.
  */
-const INVARIANT_SPACING = 1 / Math.sqrt(36) / MIDDLE_INDEX;
+const INVARIANT_SPACING = 1 / Math.sqrt(52) / MIDDLE_INDEX;
 /** Seeds lie just inside the drawn magnet: within these distances of its axis and of its center. */
 const [SEED_HALF_WIDTH, MAXIMUM_SEED_RADIUS] = [11, 32];
 const SEED_OFFSETS = createIndices(LINE_COUNT).map((index) => {

@@ -1,24 +1,10 @@
 import type { Point } from '../../types/geometry';
 import type { TraceDirection } from './fieldLaw';
+import { findNearestPoint } from './points';
 import { type FieldLine, traceFieldLine, type TraceSetup } from './traceFieldLine';
 
 /** A seed has no line where other sources cancel more of its own source's field than leaves this fraction. */
 const MINIMUM_OWN_FIELD_FRACTION = 0.25;
-
-export function findNearestPoint<Item extends Point>(items: readonly Item[], { x, y }: Point): Item {
-  let nearestItem = items[0];
-  let nearestDistanceSquared = Infinity;
-  for (let index = 0; index < items.length; index++) {
-    const offsetX = items[index].x - x;
-    const offsetY = items[index].y - y;
-    const distanceSquared = offsetX * offsetX + offsetY * offsetY;
-    if (distanceSquared < nearestDistanceSquared) {
-      nearestItem = items[index];
-      nearestDistanceSquared = distanceSquared;
-    }
-  }
-  return nearestItem;
-}
 
 /** Returns undefined where overlapping sources leave no line to draw. */
 function traceSeed<Source extends Point>(

@@ -1,11 +1,7 @@
 import { addSource, getMoveActions, getSelectionActions } from '../../drawing/field/fieldActions';
 import type { CanvasHandle, TouchRules } from '../../drawing/field/FieldTouchController';
-import {
-  findSelectedSource,
-  measureDistance,
-  removeSource,
-  updateSource,
-} from '../../physics/field/arrangement';
+import { findSelectedSource, removeSource, updateSource } from '../../physics/field/arrangement';
+import { measureDistance } from '../../physics/field/points';
 import type { Point } from '../../types/geometry';
 import type { CanvasAction } from '../../types/simulation';
 import { isTouchingMagnet, locateHandle } from './magnetGeometry';

@@ -7,7 +7,8 @@ import {
   type QuantityText,
 } from '../../i18n/formatQuantity';
 import { VACUUM_PERMEABILITY } from '../../physics/constants';
-import { findSourceNearestProbe, measureDistance } from '../../physics/field/arrangement';
+import { findSourceNearestProbe } from '../../physics/field/arrangement';
+import { measureDistance } from '../../physics/field/points';
 import { wrapToPeriod } from '../../physics/scalars';
 import type { ExplanationLevel } from '../../types/explanation';
 import { CANVAS_WIDTH, computeCompassReading, type MagneticModel } from './model';

@@ -14,10 +14,11 @@ function createPlate(y: number, chargeSign: 1 | -1): ChargeRow[] {
 }
 
 const CENTER = { x: 0.5, y: 0.5 };
+const OFF_AXIS = { x: 0.44, y: 0.86 };
 const DIPOLE = createCharges([0.3, 0.5, 1], [0.7, 0.5, -1]);
 
 export const EXAMPLES: readonly SimulationExample<ElectricParameters, ElectricModel>[] = [
-  { key: 'dipole', model: { sources: DIPOLE } },
+  { key: 'dipole', model: { sources: DIPOLE, probePosition: OFF_AXIS } },
   {
     key: 'likeCharges',
     model: { sources: createCharges([0.3, 0.5, 1], [0.7, 0.5, 1]), probePosition: CENTER },
@@ -31,7 +32,10 @@ export const EXAMPLES: readonly SimulationExample<ElectricParameters, ElectricMo
   },
   {
     key: 'quadrupole',
-    model: { sources: createCharges([0.28, 0.72, 1], [0.72, 0.72, -1], [0.72, 0.28, 1], [0.28, 0.28, -1]) },
+    model: {
+      sources: createCharges([0.28, 0.72, 1], [0.72, 0.72, -1], [0.72, 0.28, 1], [0.28, 0.28, -1]),
+      probePosition: OFF_AXIS,
+    },
   },
   {
     key: 'singleCharge',

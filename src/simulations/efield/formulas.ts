@@ -1,7 +1,8 @@
 import { colorize, tex, typesetValue } from '../../components/formula/formulaSource';
 import { formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { COULOMB_CONSTANT } from '../../physics/constants';
-import { findSourceNearestProbe, measureDistance } from '../../physics/field/arrangement';
+import { findSourceNearestProbe } from '../../physics/field/arrangement';
+import { measureDistance } from '../../physics/field/points';
 import type { ExplanationLevel } from '../../types/explanation';
 import {
   CANVAS_WIDTH,

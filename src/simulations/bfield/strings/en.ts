@@ -10,7 +10,7 @@ export const en = {
     showsNeedles: 'Needles',
     showsProbe: 'Compass',
   },
-  canvas: { gestures: 'Drag a magnet to move it,\ntap it to turn it, hold it to remove it' },
+  canvas: { gestures: 'Drag to move a magnet, hold to remove it.\nTap a magnet for its rotation handle.' },
   limitReached: 'Maximum {{maximumCount}} magnets',
   readouts: { fluxDensity: 'Field at compass', fieldAngle: 'Angle', magnetCount: 'Magnets' },
   actions: {
