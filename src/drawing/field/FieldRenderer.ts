@@ -10,12 +10,12 @@ export const BAND_COUNT = 14;
 
 const QUALITIES = {
   final: { cellSize: 8, turnAngleFactor: 1, distanceFraction: 0.45 },
-  coarse: { cellSize: 16, turnAngleFactor: 2.4, distanceFraction: 0.75 },
+  coarse: { cellSize: 16, turnAngleFactor: 2.8, distanceFraction: 0.75 },
 };
 /** In radians. Few sources make long lines, along which errors add up, and make short steps cheap. */
 const [BASE_TURN_ANGLE, TURN_ANGLE_PER_SOURCE] = [0.035, 0.011];
 /** During a drag, a scene with more sources than this is traced in one frame and finished in the next. */
-const MAXIMUM_SINGLE_FRAME_SOURCE_COUNT = 8;
+const MAXIMUM_SINGLE_FRAME_SOURCE_COUNT = 4;
 /** Added to the squared strength, relative to the weakest band, so that a zero field has a finite logarithm. */
 const RELATIVE_STRENGTH_FLOOR = 1e-3;
 

@@ -43,17 +43,23 @@ export function FieldTouchArea<Source extends PlacedSource>({
   useEffect(() => () => controller.endDrag(), [controller]);
   const getPosition = (event: Point): Point => unprojectPoint(convertToCanvasPoint(viewport, event));
 
-  // A second finger cancels all three gestures. A cancelled drag leaves the source where it is.
   const pan = usePanGesture({
     testID: 'field-pan',
     minDistance: SLOP,
     maxPointers: 1,
     onBegin: (event) => controller.beginTouch(getPosition(event)),
+    // The tap recognizer has no maximum number of fingers.
+    onTouchesDown: ({ numberOfTouches }) => {
+      if (numberOfTouches > 1) {
+        controller.cancelPress();
+      }
+    },
     onActivate: (event) => {
       controller.beginDrag();
       controller.moveDrag(getPosition(event));
     },
     onUpdate: (event) => controller.moveDrag(getPosition(event)),
+    // A drag that is cancelled, by a second finger or by the system, leaves the source where it is.
     onFinalize: () => controller.endDrag(),
   });
   const longPress = useLongPressGesture({

@@ -38,7 +38,7 @@ export interface TouchRules<Source extends PlacedSource> {
 /** Interprets one finger's touches as edits. A touch that has dragged is never also a tap or a long press. */
 export class FieldTouchController<Source extends PlacedSource> {
   private startPosition: Point = { x: 0, y: 0 };
-  private hasDragged = false;
+  private isPressCancelled = false;
   private drag: { readonly update: DragUpdate<Source>; readonly loadCount: number } | undefined;
 
   constructor(
@@ -49,12 +49,17 @@ export class FieldTouchController<Source extends PlacedSource> {
 
   beginTouch(position: Point): void {
     this.startPosition = position;
-    this.hasDragged = false;
+    this.isPressCancelled = false;
+  }
+
+  /** Rules out a tap and a long press for the rest of this touch. */
+  cancelPress(): void {
+    this.isPressCancelled = true;
   }
 
   /** The probe takes no taps, so a source can be placed anywhere. */
   tap(position: Point): void {
-    if (this.hasDragged) {
+    if (this.isPressCancelled) {
       return;
     }
     const handle = this.findHandle(position);
@@ -77,13 +82,13 @@ export class FieldTouchController<Source extends PlacedSource> {
   }
 
   longPress(): void {
-    if (!this.hasDragged) {
+    if (!this.isPressCancelled) {
       this.findLongPress(this.startPosition)?.perform();
     }
   }
 
   beginDrag(): void {
-    this.hasDragged = true;
+    this.cancelPress();
     const update = this.findDragUpdate(this.startPosition);
     if (update) {
       this.drag = { update, loadCount: this.store.loadCount };

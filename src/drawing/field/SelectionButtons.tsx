@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import type { PlacedSource } from '../../physics/field/arrangement';
-import { selectValue } from '../../stores/selectValue';
 import { getSelectionActions } from './fieldActions';
 import type { FieldProps } from './types';
 
@@ -17,10 +16,9 @@ interface SelectionButtonsProps<Source extends PlacedSource> extends FieldProps<
 export const SelectionButtons = observer(function SelectionButtons<Source extends PlacedSource>(
   props: SelectionButtonsProps<Source>,
 ): ReactElement {
-  const selectedId = selectValue(() => props.store.model.selectedId);
   return (
     <>
-      {getSelectionActions(props, selectedId, props.reverseSource).map(({ name, label, perform }) => (
+      {getSelectionActions(props, props.reverseSource).map(({ name, label, perform }) => (
         <IconButton
           key={name}
           icon={name === 'remove' ? Trash : props.reverseIcon}

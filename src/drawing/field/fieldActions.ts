@@ -3,19 +3,18 @@ import { showToast } from '../../components/toast';
 import {
   clampToCanvas,
   createSourceId,
-  findSelectedSource,
   findVacantPosition,
   moveProbe,
-  moveSource,
   type PlacedSource,
   removeSource,
   selectNextSource,
   updateSource,
 } from '../../physics/field/arrangement';
+import { selectValue } from '../../stores/selectValue';
 import type { Point } from '../../types/geometry';
 import type { CanvasAction } from '../../types/simulation';
 import type { FieldTranslate } from './strings';
-import type { FieldProps } from './types';
+import type { FieldController, FieldProps } from './types';
 
 const MOVE_STEP = 0.05;
 const MOVES = [
@@ -30,6 +29,10 @@ interface SourceRequest<Source> {
   readonly createSource: (placement: PlacedSource) => Source;
   /** Without a position, the source goes to a vacant one and is selected, so that the next action can move it. */
   readonly position?: Point;
+}
+
+function addStep(position: Point, step: Point): Point {
+  return clampToCanvas({ x: position.x + step.x, y: position.y + step.y });
 }
 
 /** Adds a source, or shows the toast if the canvas is full. */
@@ -51,12 +54,19 @@ export function addSource<Source extends PlacedSource>(
   }));
 }
 
+/** Observes the selection alone, so that a drag does not rebuild and translate the actions on every touch event. */
+export function getSelectedId<Source extends PlacedSource>(
+  store: FieldController<Source>,
+): string | undefined {
+  return selectValue(() => store.model.selectedId);
+}
+
 /** Returns the actions that reverse and remove the selected source, or none without a selection. */
 export function getSelectionActions<Source extends PlacedSource>(
   { store, translate }: FieldProps<Source>,
-  selectedId: string | undefined,
   reverseSource: (source: Source) => Source,
 ): CanvasAction[] {
+  const selectedId = getSelectedId(store);
   if (selectedId === undefined) {
     return [];
   }
@@ -79,29 +89,26 @@ export function getMoveActions<Source extends PlacedSource>({
   store,
   translate,
 }: FieldProps<Source>): CanvasAction[] {
-  const { sources, probePosition } = store.model;
-  if (sources.length === 0) {
+  if (selectValue(() => store.model.sources.length === 0)) {
     return [];
   }
-  const selectedSource = findSelectedSource(store.model);
-  const sourceActions = selectedSource
-    ? MOVES.map(({ direction, x, y }) => ({
-        name: `move-${direction}`,
-        label: translate(`field.move.${direction}`),
-        perform: () =>
-          store.editModel((model) =>
-            moveSource(model, selectedSource.id, { x: selectedSource.x + x, y: selectedSource.y + y }),
-          ),
-      }))
-    : [];
-  const probeActions = store.parameters.showsProbe
-    ? MOVES.map(({ direction, x, y }) => ({
-        name: `move-probe-${direction}`,
-        label: translate(`actions.moveProbe.${direction}`),
-        perform: () =>
-          store.editModel((model) => moveProbe(model, { x: probePosition.x + x, y: probePosition.y + y })),
-      }))
-    : [];
+  const selectedId = getSelectedId(store);
+  const sourceActions =
+    selectedId === undefined
+      ? []
+      : MOVES.map(({ direction, ...step }) => ({
+          name: `move-${direction}`,
+          label: translate(`field.move.${direction}`),
+          perform: () =>
+            store.editModel((model) =>
+              updateSource(model, selectedId, (source) => ({ ...source, ...addStep(source, step) })),
+            ),
+        }));
+  const probeActions = MOVES.map(({ direction, ...step }) => ({
+    name: `move-probe-${direction}`,
+    label: translate(`actions.moveProbe.${direction}`),
+    perform: () => store.editModel((model) => moveProbe(model, addStep(model.probePosition, step))),
+  }));
   return [
     {
       name: 'select-next',
@@ -109,7 +116,7 @@ export function getMoveActions<Source extends PlacedSource>({
       perform: () => store.updateModel(selectNextSource),
     },
     ...sourceActions,
-    ...probeActions,
+    ...(store.parameters.showsProbe ? probeActions : []),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type { Point } from '../../types/geometry';
 import { FULL_TURN } from '../constants';
 import { createIndices, wrapToPeriod } from '../scalars';
-import { type FieldLaw, type FieldSample, MINIMUM_DISTANCE_SQUARED, type TraceDirection } from './fieldLaw';
+import { type FieldLaw, type FieldSample, MINIMUM_DISTANCE, type TraceDirection } from './fieldLaw';
 
 export interface PointCharge extends Point {
   readonly chargeSign: 1 | -1;
@@ -15,8 +15,10 @@ const SEED_OFFSETS = createIndices(LINE_COUNT).map((index) => ({
   y: SEED_RADIUS * Math.sin(index * SEED_SPACING),
 }));
 
-// The loops below are the renderer's hot path. Without a JIT, each iterator step, global lookup and call costs.
+// The loops below are the renderer's hot path. Without a JIT, an iterator or a global lookup costs as much as
+// the arithmetic, and Metro turns each use of an imported name into a call of `require`.
 const { sqrt } = Math;
+const MINIMUM_DISTANCE_SQUARED = MINIMUM_DISTANCE ** 2;
 
 /** E = Σ q·r̂/r². */
 function sampleField(charges: readonly PointCharge[], x: number, y: number): FieldSample {

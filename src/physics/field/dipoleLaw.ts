@@ -1,6 +1,6 @@
 import type { Point } from '../../types/geometry';
 import { createIndices } from '../scalars';
-import { type FieldLaw, type FieldSample, MINIMUM_DISTANCE_SQUARED, type TraceDirection } from './fieldLaw';
+import { type FieldLaw, type FieldSample, MINIMUM_DISTANCE, type TraceDirection } from './fieldLaw';
 
 /** The moment points from S to N. */
 export interface Dipole extends Point {
@@ -24,8 +24,10 @@ const SEED_OFFSETS = createIndices(LINE_COUNT).map((index) => {
   return { along: Math.sqrt(radius ** 2 - across ** 2), across };
 });
 
-// The loop below is the renderer's hot path. Without a JIT, each iterator step, global lookup and call costs.
+// The loop below is the renderer's hot path. Without a JIT, an iterator or a global lookup costs as much as
+// the arithmetic, and Metro turns each use of an imported name into a call of `require`.
 const { sqrt } = Math;
+const MINIMUM_DISTANCE_SQUARED = MINIMUM_DISTANCE ** 2;
 
 /** B = Σ (3(m·r̂)r̂ − m)/r³. */
 function sampleField(dipoles: readonly Dipole[], x: number, y: number): FieldSample {

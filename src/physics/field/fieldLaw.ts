@@ -2,8 +2,8 @@ import type { Point } from '../../types/geometry';
 
 /** Side of the square canvas in logical pixels, the unit of length of every field law. */
 export const CANVAS_SIDE = 400;
-/** Distances are clamped to 8 px, which removes the singularity at a source. */
-export const MINIMUM_DISTANCE_SQUARED = 8 * 8;
+/** Distances are clamped to this many pixels, which removes the singularity at a source. */
+export const MINIMUM_DISTANCE = 8;
 
 /** 1 follows the field, and −1 runs against it. */
 export type TraceDirection = 1 | -1;

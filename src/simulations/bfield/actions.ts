@@ -1,4 +1,9 @@
-import { addSource, getMoveActions, getSelectionActions } from '../../drawing/field/fieldActions';
+import {
+  addSource,
+  getMoveActions,
+  getSelectedId,
+  getSelectionActions,
+} from '../../drawing/field/fieldActions';
 import type { CanvasHandle, TouchRules } from '../../drawing/field/FieldTouchController';
 import { findSelectedSource, removeSource, updateSource } from '../../physics/field/arrangement';
 import { measureDistance } from '../../physics/field/points';
@@ -65,7 +70,7 @@ export function createTouchRules(props: MagneticProps): TouchRules<Magnet> {
 
 export function getCanvasActions(props: MagneticProps): CanvasAction[] {
   const { store, translate } = props;
-  const { selectedId } = store.model;
+  const selectedId = getSelectedId(store);
   const rotationActions =
     selectedId === undefined
       ? []
@@ -83,7 +88,7 @@ export function getCanvasActions(props: MagneticProps): CanvasAction[] {
         ];
   return [
     { name: 'add-magnet', label: translate('actions.addMagnet'), perform: () => addMagnet(props) },
-    ...getSelectionActions(props, selectedId, reverseMagnet),
+    ...getSelectionActions(props, reverseMagnet),
     ...rotationActions,
     ...getMoveActions(props),
   ];

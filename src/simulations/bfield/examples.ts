@@ -23,7 +23,7 @@ export const EXAMPLES: readonly SimulationExample<MagneticParameters, MagneticMo
     key: 'attracting',
     model: {
       sources: createMagnets([0.28, 0.36, DIAGONAL], [0.72, 0.64, DIAGONAL]),
-      probePosition: { x: 0.7, y: 0.24 },
+      probePosition: { x: 0.66, y: 0.3 },
     },
   },
   { key: 'repelling', model: { sources: createMagnets([0.27, 0.5, RIGHT], [0.73, 0.5, LEFT]) } },

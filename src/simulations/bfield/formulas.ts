@@ -8,6 +8,7 @@ import {
 } from '../../i18n/formatQuantity';
 import { VACUUM_PERMEABILITY } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
+import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
 import { measureDistance } from '../../physics/field/points';
 import { wrapToPeriod } from '../../physics/scalars';
 import type { ExplanationLevel } from '../../types/explanation';
@@ -32,7 +33,7 @@ interface NearestMagnet {
 }
 
 /** In meters. The drawing clamps smaller distances, so the formula of a dipole no longer applies. */
-const MINIMUM_DISTANCE = 0.006;
+const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
 /** A typical strength of the Earth's field, in teslas. */
 const EARTH_FLUX_DENSITY = 50e-6;
 const ABSENT_VALUE = '—';
@@ -59,7 +60,7 @@ function measureNearestMagnet(model: MagneticModel): NearestMagnet | undefined {
   const { probePosition } = model;
   const magnet = findSourceNearestProbe(model);
   const distance = magnet ? CANVAS_WIDTH * measureDistance(magnet, probePosition) : 0;
-  if (!magnet || distance < MINIMUM_DISTANCE) {
+  if (!magnet || distance < CLAMPED_DISTANCE) {
     return undefined;
   }
   const bearing = Math.atan2(probePosition.y - magnet.y, probePosition.x - magnet.x);

@@ -28,7 +28,7 @@ export function getCanvasActions(props: ElectricProps): CanvasAction[] {
   return [
     { name: 'add-positive', label: translate('actions.addPositive'), perform: () => addCharge(props, 1) },
     { name: 'add-negative', label: translate('actions.addNegative'), perform: () => addCharge(props, -1) },
-    ...getSelectionActions(props, store.model.selectedId, reverseCharge),
+    ...getSelectionActions(props, reverseCharge),
     ...getMoveActions(props),
   ];
 }

@@ -2,6 +2,7 @@ import { colorize, tex, typesetValue } from '../../components/formula/formulaSou
 import { formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { COULOMB_CONSTANT } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
+import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
 import { measureDistance } from '../../physics/field/points';
 import type { ExplanationLevel } from '../../types/explanation';
 import {
@@ -31,7 +32,7 @@ type ElectricFormulas = Record<
 >;
 
 /** In meters. The drawing clamps smaller distances, so the formula of a point charge no longer applies. */
-const MINIMUM_DISTANCE = 0.02;
+const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
 const ABSENT_VALUE = '—';
 
 const E = colorize('positive', 'E');
@@ -49,7 +50,7 @@ const LAWS: Record<ExplanationLevel, string> = {
 function measureNearestCharge(model: ElectricModel): { distance: number; fieldStrength: number } | undefined {
   const charge = findSourceNearestProbe(model);
   const distance = charge ? CANVAS_WIDTH * measureDistance(charge, model.probePosition) : 0;
-  return charge && distance >= MINIMUM_DISTANCE
+  return charge && distance >= CLAMPED_DISTANCE
     ? { distance, fieldStrength: computeFieldStrength([charge], model.probePosition) }
     : undefined;
 }
