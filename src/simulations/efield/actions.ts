@@ -24,7 +24,7 @@ export function createTouchRules(props: ElectricProps): TouchRules<Charge> {
 }
 
 export function getCanvasActions(props: ElectricProps): CanvasAction[] {
-  const { store, translate } = props;
+  const { translate } = props;
   return [
     { name: 'add-positive', label: translate('actions.addPositive'), perform: () => addCharge(props, 1) },
     { name: 'add-negative', label: translate('actions.addNegative'), perform: () => addCharge(props, -1) },
