@@ -7,5 +7,6 @@ export const EXAMPLES: readonly SimulationExample<IonicParameters, IonicModel>[]
   { key: 'concentrated', parameters: { concentration: 1000 } },
   { key: 'freezingPoint', parameters: { temperature: 273 } },
   { key: 'heatedHalfVoltage', parameters: { voltage: 2.5, temperature: 348 } },
-  { key: 'potassiumChloride', parameters: { concentration: 10, mobility: 7.8e-8 } },
+  // The mobility is the ions' mean at this concentration, 6% below its limit at infinite dilution.
+  { key: 'potassiumChloride', parameters: { concentration: 10, mobility: 7.3e-8 } },
 ];

@@ -1,5 +1,6 @@
 import {
   createContext,
+  getExampleState,
   getExplanationFormulas,
   getFormulaValues,
   getQuestionState,
@@ -10,7 +11,12 @@ import { computeConductivity, computeDriftVelocity } from './electrolyte';
 const DEFAULTS = { voltage: 5, concentration: 100, mobility: 5e-8, temperature: 298 };
 const DRIFT_RATIO_BY_ANSWER = { tenth: 0.1, halves: 0.5, unchanged: 1, doubles: 2, tenfold: 10 };
 /** The ratios of the drift velocity and of the conductivity. */
-const RATIOS_BY_ANSWER = { neitherChanges: [1, 1], bothDouble: [2, 2], conductivityDoubles: [1, 2] };
+const RATIOS_BY_ANSWER = { neitherChanges: [1, 1], driftDoubles: [2, 1], conductivityDoubles: [1, 2] };
+
+/** Omits upright subscripts, such as the d of the drift velocity. */
+function getNumericValues(source) {
+  return getFormulaValues(source).filter((text) => /\d/.test(text));
+}
 
 function computeExampleRatio(level, computeQuantity) {
   return computeQuantity(getQuestionState(ionic, level).parameters) / computeQuantity(DEFAULTS);
@@ -33,6 +39,10 @@ test('the correct university answer is what the model does in the linked example
   );
 
   expect(ratios).toEqual(expectedRatios.map((ratio) => expect.closeTo(ratio)));
+});
+
+test('the potassium chloride example has the conductivity of the 0.01 mol/L calibration standard', () => {
+  expect(computeConductivity(getExampleState(ionic, 'potassiumChloride').parameters)).toBeCloseTo(0.141, 3);
 });
 
 test('the middle-school text gives 6.7 min for 10 mm at 25 µm/s', () => {
@@ -63,7 +73,7 @@ describe('at 2 V, 0.5 mol/L, 4 × 10⁻⁸ m²/(V·s) and 323 K', () => {
     (level) => {
       const source = ionic.getFormula(createContext(ionic, { level, parameters }));
 
-      expect(getFormulaValues(source)).toEqual(['12 µm/s', '5.79 S/m']);
+      expect(getNumericValues(source)).toEqual(['12 µm/s', '5.79 S/m']);
     },
   );
 
@@ -77,6 +87,6 @@ describe('at 2 V, 0.5 mol/L, 4 × 10⁻⁸ m²/(V·s) and 323 K', () => {
   ])('the %s explanation shows the values', (level, expectedValues) => {
     const formulas = getExplanationFormulas(ionic, createContext(ionic, { level, parameters }));
 
-    expect(formulas.flatMap(getFormulaValues)).toEqual(expectedValues);
+    expect(formulas.flatMap(getNumericValues)).toEqual(expectedValues);
   });
 });

@@ -21,7 +21,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     exampleKey: 'concentrated',
   },
   university: {
-    answerKeys: ['neitherChanges', 'bothDouble', 'conductivityDoubles'],
+    answerKeys: ['neitherChanges', 'driftDoubles', 'conductivityDoubles'],
     correctAnswerKey: 'conductivityDoubles',
     exampleKey: 'heatedHalfVoltage',
   },

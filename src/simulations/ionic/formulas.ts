@@ -26,12 +26,15 @@ function typesetSymbol(key: VariableKey): string {
 const V = typesetSymbol('voltage');
 const E = typesetSymbol('field');
 const MU = typesetSymbol('mobility');
-const MU_0 = typesetSymbol('referenceMobility');
+const REFERENCE_MU = typesetSymbol('referenceMobility');
 const T = typesetSymbol('temperature');
 const C = typesetSymbol('concentration');
 const N = typesetSymbol('ionDensity');
 const SIGMA = typesetSymbol('conductivity');
 const J = typesetSymbol('currentDensity');
+const V_D = typesetSymbol('driftVelocity');
+const N_A = typesetSymbol('avogadroConstant');
+const K_B = typesetSymbol('boltzmannConstant');
 
 function substituteValue(key: VariableKey, parameters: IonicParameters): string {
   return typesetValue(VARIABLES[key].formatValue(parameters), VARIABLES[key].color);
@@ -45,24 +48,24 @@ function substituteSiConcentration({ concentration }: IonicParameters): string {
 export const FORMULAS: Record<FormulaKey, (parameters: IonicParameters) => string> = {
   fieldDivision: (parameters) =>
     tex`${E} = ${V} ÷ d = ${substituteValue('voltage', parameters)} ÷ ${substituteValue('gap', parameters)} = ${substituteValue('field', parameters)}`,
-  driftProduct: (parameters) => tex`v_d = ${MU} × ${E} = ${substituteValue('driftVelocity', parameters)}`,
+  driftProduct: (parameters) => tex`${V_D} = ${MU} × ${E} = ${substituteValue('driftVelocity', parameters)}`,
   conductivityProduct: (parameters) =>
     tex`${SIGMA} = 2 × ${N} × q × ${MU} = ${substituteValue('conductivity', parameters)}`,
   field: (parameters) =>
     tex`${E} = \frac{${V}}{d} = \frac{${substituteValue('voltage', parameters)}}{${substituteValue('gap', parameters)}} = ${substituteValue('field', parameters)}`,
-  drift: (parameters) => tex`v_d = ${MU}${E} = ${substituteValue('driftVelocity', parameters)}`,
+  drift: (parameters) => tex`${V_D} = ${MU}${E} = ${substituteValue('driftVelocity', parameters)}`,
   ionDensity: (parameters) =>
-    tex`${N} = ${C}N_A = ${substituteSiConcentration(parameters)} × N_A = ${substituteValue('ionDensity', parameters)}`,
+    tex`${N} = ${C}${N_A} = ${substituteSiConcentration(parameters)} × ${N_A} = ${substituteValue('ionDensity', parameters)}`,
   conductivity: (parameters) => tex`${SIGMA} = 2${N}q${MU} = ${substituteValue('conductivity', parameters)}`,
   currentDensity: (parameters) =>
-    tex`${J} = 2${N}qv_d = ${SIGMA}${E} = ${substituteValue('currentDensity', parameters)}`,
+    tex`${J} = 2${N}q${V_D} = ${SIGMA}${E} = ${substituteValue('currentDensity', parameters)}`,
   mobility: (parameters) =>
-    tex`${MU} = ${MU_0}[1 + ${TEMPERATURE_COEFFICIENT}(${T} - ${REFERENCE_TEMPERATURE})] = ${substituteValue('mobility', parameters)}`,
-  forceBalance: () => tex`q${E} = 6πηa\,v_d ⇒ ${MU} = \frac{q}{6πηa}`,
+    tex`${MU} = ${REFERENCE_MU}[1 + ${TEMPERATURE_COEFFICIENT}(${T} - ${REFERENCE_TEMPERATURE})] = ${substituteValue('mobility', parameters)}`,
+  forceBalance: () => tex`q${E} = 6πηa\,${V_D} ⇒ ${MU} = \frac{q}{6πηa}`,
   conductivitySum: (parameters) =>
     tex`${SIGMA} = ∑_i ${N}_i \abs{q_i} ${MU}_i = 2${N}q${MU} = ${substituteValue('conductivity', parameters)}`,
   einsteinRelation: (parameters) =>
-    tex`D = \frac{${MU}k_B${T}}{q} = ${substituteValue('diffusionCoefficient', parameters)}`,
+    tex`D = \frac{${MU}${K_B}${T}}{q} = ${substituteValue('diffusionCoefficient', parameters)}`,
 };
 
 export function getFormula({ parameters, level }: IonicContext): string {

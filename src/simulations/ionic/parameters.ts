@@ -33,7 +33,7 @@ export const PARAMETERS: ParameterDefinitions<IonicParameters> = {
   },
   mobility: {
     kind: 'number',
-    symbol: 'μ_0',
+    symbol: 'μ_{298}',
     color: 'charge',
     minimum: 1e-8,
     maximum: 1e-7,

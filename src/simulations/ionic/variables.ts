@@ -1,3 +1,4 @@
+import { tex } from '../../components/formula/formulaSource';
 import { formatParameter } from '../../components/parameters/formatParameter';
 import { formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { AVOGADRO_CONSTANT, BOLTZMANN_CONSTANT, ELEMENTARY_CHARGE } from '../../physics/constants';
@@ -44,8 +45,8 @@ export const VARIABLES: Record<VariableKey, Variable> = {
   temperature: createSliderVariable('temperature'),
   gap: createConstantVariable('d', GAP_TEXT),
   ionCharge: createConstantVariable('q', formatScientific(ELEMENTARY_CHARGE, 'C')),
-  avogadroConstant: createConstantVariable('N_A', formatScientific(AVOGADRO_CONSTANT, 'mol⁻¹')),
-  boltzmannConstant: createConstantVariable('k_B', formatScientific(BOLTZMANN_CONSTANT, 'J/K')),
+  avogadroConstant: createConstantVariable(tex`N_{\text{A}}`, formatScientific(AVOGADRO_CONSTANT, 'mol⁻¹')),
+  boltzmannConstant: createConstantVariable(tex`k_{\text{B}}`, formatScientific(BOLTZMANN_CONSTANT, 'J/K')),
   field: {
     symbol: 'E',
     color: 'positive',
@@ -57,7 +58,7 @@ export const VARIABLES: Record<VariableKey, Variable> = {
     formatValue: (parameters) => formatScientific(computeMobility(parameters), PARAMETERS.mobility.unit),
   },
   driftVelocity: {
-    symbol: 'v_d',
+    symbol: tex`v_{\text{d}}`,
     color: 'onSurface',
     formatValue: (parameters) => formatQuantity(computeDriftVelocity(parameters), 'm/s'),
   },

@@ -70,7 +70,7 @@ export const en = {
     principle:
       'An ion in water is overdamped: its momentum relaxes in less than a picosecond, so its mean velocity follows the force, with no visible inertia. Treat the ion and its hydration shell as a sphere of radius a in a fluid of viscosity η. Balancing the electric force against Stokes drag gives the mobility. Li⁺ is slower than K⁺ because the smaller ion binds the larger shell.',
     conductivity:
-      'Each species i contributes its charge density times its velocity. Both factors change sign with the charge, so every term of σ is positive. Avogadro’s constant converts concentration to number density. The bulk stays neutral, since any excess charge is screened within a Debye length, about 1 nm at 0.1 mol/L. The potential therefore obeys Laplace’s equation, and the field between the plates is uniform.',
+      'Each species i adds its charge density times its velocity to J. Both factors change sign with the charge, so every term of σ is positive. Avogadro’s constant converts concentration to number density. The bulk stays neutral, since any excess charge is screened within a Debye length, about 1 nm at 0.1 mol/L. The potential therefore obeys Laplace’s equation, and the field between the electrodes is uniform.',
     diffusion:
       'The mobility rises with temperature mainly because η falls; the model uses a linear fit, with T in kelvins. The collisions that cause the drag also drive Brownian motion, so the Einstein relation ties the diffusion coefficient D to μ through Boltzmann’s constant. Over a time t, displacement by diffusion grows as √t and displacement by drift as t, so random motion dominates over short times and drift over long ones.',
   },
@@ -84,7 +84,7 @@ export const en = {
     heatedHalfVoltage: { title: 'Hot, half the voltage', description: '348 K and 2.5 V: the same drift' },
     potassiumChloride: {
       title: 'Potassium chloride',
-      description: '0.01 mol/L, used to calibrate conductivity meters',
+      description: '0.01 mol/L: the 0.141 S/m standard for meters',
     },
   },
   questions: {
@@ -110,8 +110,8 @@ export const en = {
       prompt:
         'You heat a solution from 298 K to 348 K, which doubles the mobility, and lower the voltage from 5 V to 2.5 V. What happens to the drift velocity and the conductivity?',
       answers: {
-        neitherChanges: 'Neither changes',
-        bothDouble: 'Both double',
+        neitherChanges: 'Both stay the same',
+        driftDoubles: 'Only the drift velocity doubles',
         conductivityDoubles: 'Only the conductivity doubles',
       },
       reason:
@@ -124,7 +124,7 @@ export const en = {
       'Electrons move only in the wires and the electrodes. In the solution, ions carry all of the current. The two meet at the electrode surfaces, where chemical reactions take electrons from the cathode and give electrons to the anode.',
   },
   limitations:
-    'Both kinds of ion have one elementary charge and the same mobility, and they do not hinder each other, so a real concentrated solution conducts less well than this. Electrode reactions, and the voltage that they need, are left out: an ion that reaches an electrode is replaced at the other, so the salt never runs out. The number of ions and their motion are not drawn to scale.',
+    'Both kinds of ion have one elementary charge and the same mobility, and they do not hinder each other. In a real concentrated solution they do, and it conducts less well. Electrode reactions, and the voltage that they need, are left out: an ion that reaches an electrode is replaced at the other, so the salt never runs out. The number of ions and their motion are not drawn to scale.',
 };
 
 export type IonicStrings = typeof en;
