@@ -25,7 +25,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     exampleKey: 'doubleResistance',
   },
   highSchool: {
-    answerKeys: ['zero', 'halved', 'sameFraction'],
+    answerKeys: ['zero', 'sameFraction', 'halved'],
     correctAnswerKey: 'sameFraction',
     exampleKey: 'discharge',
   },

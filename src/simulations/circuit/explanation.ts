@@ -11,7 +11,7 @@ import type { CircuitContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
   middleSchool: {
-    answerKeys: ['doubles', 'halves', 'unchanged'],
+    answerKeys: ['halves', 'unchanged', 'doubles'],
     correctAnswerKey: 'halves',
     exampleKey: 'doubleResistance',
   },
@@ -21,7 +21,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     exampleKey: 'doubleVoltage',
   },
   university: {
-    answerKeys: ['doubles', 'halves', 'unchanged'],
+    answerKeys: ['halves', 'unchanged', 'doubles'],
     correctAnswerKey: 'doubles',
     exampleKey: 'doubleBoth',
   },

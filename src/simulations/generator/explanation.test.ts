@@ -57,9 +57,9 @@ describe('with 200 turns in 1 T at 10 rad/s into 50 Ω, at 30°', () => {
   };
   const peakValues = ['200', '1 T', '0.01 m²', '10 rad/s', '20 V'];
 
-  /** The upright d of a derivative is not a value. */
+  /** The upright d of a derivative and upright subscripts are not values. */
   function getValues(sources) {
-    return sources.flatMap(getFormulaValues).filter((text) => text !== 'd');
+    return sources.flatMap(getFormulaValues).filter((text) => /\d/.test(text));
   }
 
   test.each([
@@ -89,4 +89,12 @@ test('the description of the canvas does not change with the phase', () => {
   );
 
   expect(first).toBe(second);
+});
+
+test('the Japanese middle-school explanation avoids the terms of the higher levels', () => {
+  const explanation = generator.getExplanation(
+    createContext(generator, { level: 'middleSchool', language: 'ja' }),
+  );
+
+  expect(JSON.stringify(explanation)).not.toMatch(/磁場|磁束密度/);
 });

@@ -1,7 +1,9 @@
 import { tex } from '../../components/formula/formulaSource';
 import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
 import type { ColorName } from '../../types/palette';
+import type { StringKey } from '../../types/translation';
 import { createFormulas, formatValues, type VariableKey } from './formulas';
+import type { GeneratorStrings } from './strings/en';
 import type { GeneratorContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -10,7 +12,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     correctAnswerKey: 'both',
     exampleKey: 'halfSpeed',
   },
-  highSchool: { answerKeys: ['greatest', 'zero', 'half'], correctAnswerKey: 'zero', exampleKey: 'slowTurn' },
+  highSchool: { answerKeys: ['zero', 'half', 'greatest'], correctAnswerKey: 'zero', exampleKey: 'slowTurn' },
   university: {
     answerKeys: ['doubles', 'unchanged', 'halves'],
     correctAnswerKey: 'doubles',
@@ -21,7 +23,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
 const VARIABLE_STYLES: Record<VariableKey, { readonly symbol: string; readonly color: ColorName }> = {
   emf: { symbol: 'ε', color: 'voltage' },
   peakEmf: { symbol: 'ε_0', color: 'voltage' },
-  rmsEmf: { symbol: 'V_e', color: 'voltage' },
+  rmsEmf: { symbol: tex`V_{\text{e}}`, color: 'voltage' },
   flux: { symbol: 'Φ', color: 'flux' },
   turnCount: { symbol: 'N', color: 'primary' },
   fluxDensity: { symbol: 'B', color: 'flux' },
@@ -103,12 +105,15 @@ function getSections(context: GeneratorContext): ExplanationSection[] {
 export function getExplanation(context: GeneratorContext): Explanation {
   const { level, translate } = context;
   const values = formatValues(context);
+  // Japanese textbooks name the field differently at middle-school level.
+  const getNameKey = (key: VariableKey): StringKey<GeneratorStrings> =>
+    key === 'fluxDensity' && level === 'middleSchool' ? 'middleSchool.fieldName' : `variables.${key}.name`;
   return {
     title: translate('subject'),
     sections: getSections(context),
     variables: VARIABLES_BY_LEVEL[level].map((key) => ({
       ...VARIABLE_STYLES[key],
-      name: translate(`variables.${key}.name`),
+      name: translate(getNameKey(key)),
       meaning: translate(`variables.${key}.meaning`),
       value: values[key],
     })),

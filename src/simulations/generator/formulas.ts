@@ -80,7 +80,7 @@ export function createFormulas(state: GeneratorState): Record<FormulaKey, string
   return {
     peakProduct: tex`${product} = ${peakEmf}`,
     substitutedPeakProduct: tex`${product} = ${factors} = ${peakEmf}`,
-    turnRate: tex`f = ${OMEGA} ÷ 2π = ${typesetValue(values.frequency)}`,
+    turnRate: tex`f = ${OMEGA} ÷ (2π) = ${typesetValue(values.frequency)}`,
     peakAndMeanPower: tex`${PEAK_EMF} = ${PEAK_FACTORS} = ${peakEmf} \quad ${meanPower}`,
     flux: tex`${FLUX} = ${B}A \cos ${OMEGA}t = ${typesetValue(values.flux, 'flux')}`,
     sinusoid: tex`${EMF} = ${PEAK_FACTORS} ${sine} = ${typesetValue(values.emf, 'voltage')}`,
@@ -88,7 +88,7 @@ export function createFormulas(state: GeneratorState): Record<FormulaKey, string
     sideEmf: tex`${EMF} = 2${N}v${B}l ${sine}`,
     power: tex`P = \frac{${colorize('voltage', 'ε^2')}}{${R}} = ${typesetValue(values.power)}`,
     meanPower,
-    rms: tex`${colorize('voltage', 'V_e')} = \frac{${PEAK_EMF}}{\sqrt{2}} = ${typesetValue(values.rmsEmf, 'voltage')}`,
+    rms: tex`${colorize('voltage', tex`V_{\text{e}}`)} = \frac{${PEAK_EMF}}{\sqrt{2}} = ${typesetValue(values.rmsEmf, 'voltage')}`,
     faraday: tex`${EMF} = -${N}\frac{\text{d}${FLUX}}{\text{d}t} = ${PEAK_FACTORS} ${sine} = ${peakEmf} ${sine}`,
     motionalEmf: tex`${EMF} = ${N} ∮ (\bold{v} × ${colorize('flux', tex`\bold{B}`)}) ⋅ \text{d}\bold{l}`,
     torque: tex`τ = ${N}${colorize('current', 'I')}A${B} ${sine} ⇒ τ${OMEGA} = ${EMF}${colorize('current', 'I')} = P`,

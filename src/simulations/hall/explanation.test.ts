@@ -94,3 +94,9 @@ test('the description includes the overheating caption above 1 V', () => {
     /would overheat\.$/,
   );
 });
+
+test('the Japanese middle-school explanation avoids the terms of the higher levels', () => {
+  const explanation = hall.getExplanation(createContext(hall, { level: 'middleSchool', language: 'ja' }));
+
+  expect(JSON.stringify(explanation)).not.toMatch(/磁場|磁束密度/);
+});

@@ -1,5 +1,6 @@
 import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
 import type { ColorName } from '../../types/palette';
+import type { StringKey } from '../../types/translation';
 import {
   createFormulas,
   formatHallVoltage,
@@ -9,6 +10,7 @@ import {
   type VariableKey,
 } from './formulas';
 import { computeSigns, isOverheating } from './model';
+import type { HallStrings } from './strings/en';
 import type { HallContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -92,12 +94,15 @@ function getSections({ parameters, level, translate }: HallContext): Explanation
 export function getExplanation(context: HallContext): Explanation {
   const { parameters, level, translate } = context;
   const values = formatValues(parameters);
+  // Japanese textbooks name the field differently at middle-school level.
+  const getNameKey = (key: VariableKey): StringKey<HallStrings> =>
+    key === 'fluxDensity' && level === 'middleSchool' ? 'middleSchool.fieldName' : `variables.${key}.name`;
   return {
     title: translate('title'),
     sections: getSections(context),
     variables: VARIABLES_BY_LEVEL[level].map((key) => ({
       ...VARIABLE_STYLES[key],
-      name: translate(`variables.${key}.name`),
+      name: translate(getNameKey(key)),
       meaning: translate(`variables.${key}.meaning`),
       value: values[key],
     })),

@@ -27,7 +27,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
   highSchool: { answerKeys: ['north', 'south', 'none'], correctAnswerKey: 'south', exampleKey: 'pullAway' },
   university: {
-    answerKeys: ['same', 'double', 'half'],
+    answerKeys: ['half', 'same', 'double'],
     correctAnswerKey: 'same',
     exampleKey: 'slowInFastOut',
   },

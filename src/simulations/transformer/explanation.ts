@@ -12,7 +12,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     exampleKey: 'stepUp',
   },
   highSchool: {
-    answerKeys: ['halved', 'quadrupled', 'doubled'],
+    answerKeys: ['halved', 'doubled', 'quadrupled'],
     correctAnswerKey: 'quadrupled',
     exampleKey: 'equalTurns',
   },

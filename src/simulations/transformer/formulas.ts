@@ -84,7 +84,7 @@ export function createFormulas(parameters: TransformerParameters): Record<Formul
     terminalVoltage: tex`${INSTANT_V1} = ${N1}${FLUX_RATE} \quad ${INSTANT_V2} = ${N2}${FLUX_RATE}`,
     waveforms: tex`${INSTANT_V1} = \sqrt{2}\,${V1} \sin ωt \quad ${FLUX} = -${PEAK_FLUX} \cos ωt`,
     peakFlux: tex`${PEAK_FLUX} = \frac{\sqrt{2}\,${V1}}{2π${F}${N1}} = ${typesetValue(values.peakFlux, 'flux')}`,
-    ampereLaw: tex`${N1}${INSTANT_I1} - ${N2}${INSTANT_I2} = \frac{L}{μA}${FLUX} → 0`,
+    ampereLaw: tex`${N1}${INSTANT_I1} - ${N2}${INSTANT_I2} = \frac{l}{μA}${FLUX} → 0`,
     reflectedResistance: tex`\frac{${V1}}{${I1}} = \paren{\frac{${N1}}{${N2}}}^2 ${R} = ${typesetValue(reflectedResistance, 'primary')}`,
   };
 }

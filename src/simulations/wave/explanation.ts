@@ -16,12 +16,12 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     exampleKey: 'doubleFrequency',
   },
   highSchool: {
-    answerKeys: ['unchanged', 'half', 'quarter'],
+    answerKeys: ['quarter', 'half', 'unchanged'],
     correctAnswerKey: 'quarter',
     exampleKey: 'halfAmplitude',
   },
   university: {
-    answerKeys: ['forward', 'backward', 'zero'],
+    answerKeys: ['backward', 'forward', 'zero'],
     correctAnswerKey: 'forward',
     exampleKey: 'energyFlow',
   },

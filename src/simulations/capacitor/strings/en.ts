@@ -49,7 +49,7 @@ export const en = {
     empty: 'The battery is disconnected, and the capacitor is empty.',
   },
   variables: {
-    timeConstant: { name: 'Time constant', meaning: 'Time to make 63% of the remaining change' },
+    timeConstant: { name: 'Time constant', meaning: 'Time for 63% of the remaining change' },
     resistance: { name: 'Resistance', meaning: 'How much the resistor holds the current back' },
     capacitance: { name: 'Capacitance', meaning: 'Charge stored for each volt' },
     sourceVoltage: { name: 'Battery voltage', meaning: 'The voltage at which charging stops' },
@@ -77,7 +77,7 @@ export const en = {
     slowing:
       'Think of pumping up a tire: the first strokes are easy, then the air inside pushes back. The charge on the plates pushes back against the battery in the same way. Only the push that is left over drives current through the resistor, so the current fades, and it stops when the capacitor’s voltage matches the battery’s.',
     timeConstant:
-      'One number tells you how quickly this happens: the time constant, written τ and said “tau”. After τ, an empty capacitor is 63% full. After five times τ it is more than 99% full. A larger resistor lets charge in more slowly, and a larger capacitor has more to fill, so either one makes τ longer.',
+      'One number tells you how quickly this happens: the time constant, written τ and pronounced “tau”. After τ, an empty capacitor is 63% full. After five times τ it is more than 99% full. A larger resistor lets charge in more slowly, and a larger capacitor has more to fill, so either one makes τ longer.',
     discharging:
       'Tap the circuit to move the switch. The battery is now cut off, and the capacitor drives the current itself, in the opposite direction. The graph shows that as a negative current. After τ, 37% of the charge is left.',
   },
@@ -87,7 +87,7 @@ export const en = {
     timeConstant:
       'At its starting current V₀/R, the battery would deliver the full charge CV₀ in a time RC, whatever V₀ is. That time is the time constant τ. The current does not keep up that pace, so each τ delivers only 63% of the charge that is still missing: 63%, 86%, 95%, 98%, 99%. Drag across the graphs to read the values at each multiple of τ.',
     charging:
-      'The missing charge shrinks by the same factor in equal times, which makes the curve an exponential. The factor for each τ is 1/e = 0.368, where e is about 2.718. The shaded area under the current graph is the charge delivered so far.',
+      'The missing charge shrinks by the same factor in equal times, which makes the curve an exponential. The factor for each τ is 1/e ≈ 0.368, where e is about 2.718. The shaded area under the current graph is the charge delivered so far.',
     discharging:
       'Starting from full, charge and voltage decay with the same τ, because the current passes through the same resistor. It now leaves the upper plate, so it is negative.',
     energy:
@@ -95,12 +95,12 @@ export const en = {
   },
   university: {
     principle:
-      'Kirchhoff’s loop rule with I = dQ/dt gives a linear first-order equation. Its right side is V₀ with the battery in the loop, and 0 without it. The resistor keeps the current finite, so Q is continuous through every change, while I can jump. If C changes, V jumps too.',
+      'Kirchhoff’s loop rule with I = dQ/dt gives a linear first-order equation. Its right side is V₀ with the battery in the loop, and 0 without it. The resistor keeps the current finite, so Q is continuous through every change, though the current can jump. If C changes, V jumps too.',
     timeConstant:
       'The deviation of Q from its final value shrinks at a rate equal to itself divided by RC. It decays exponentially from either side, and τ = RC is the only time scale: the tangent at any point reaches the final value exactly τ later, and the half-life is τ ln 2. When Q₀ exceeds CV₀, the current is negative even with the battery connected.',
     energy:
       'To charge the capacitor from empty, the battery does work CV₀². Half is stored in the field and half is dissipated, whatever the value of R: a smaller resistor takes a higher power for a proportionally shorter time.',
-    gap: 'No charge crosses the gap. Between plates of area A, in a medium of permittivity ε, Gauss’s law gives E = Q/εA. The changing field therefore carries a displacement current equal to the current in the wires. This is the term that Maxwell added to Ampère’s law.',
+    gap: 'No charge crosses the gap. Between plates of area A, in a medium of permittivity ε, Gauss’s law gives E = Q/(εA). The changing field therefore carries a displacement current equal to the current in the wires. This is the term that Maxwell added to Ampère’s law.',
   },
   examples: {
     doubleResistance: {
@@ -121,7 +121,7 @@ export const en = {
   questions: {
     middleSchool: {
       prompt:
-        'A 5 V battery charges a 100 µF capacitor through 10 kΩ, and it ends up holding 500 µC. You start again with twice the resistance. How much charge does it hold in the end?',
+        'A 5 V battery charges a 100 µF capacitor through 10 kΩ, and it ends up holding 500 µC. You empty it and start again with twice the resistance. How much charge does it hold in the end?',
       answers: { half: 'Half as much', same: 'The same', double: 'Twice as much' },
       reason:
         'Charging stops only when the capacitor reaches 5 V, so it still ends with 500 µC. The resistor sets how long that takes: τ goes from 1 s to 2 s.',
@@ -138,7 +138,7 @@ export const en = {
         'A 100 µF capacitor is fully charged by a 10 V battery through 10 kΩ, and stays connected. Its capacitance doubles in an instant. What happens to the stored energy at that instant?',
       answers: { halves: 'It halves', unchanged: 'It stays the same', doubles: 'It doubles' },
       reason:
-        'Charge needs time to pass the resistor, so Q is still 1 mC and U = Q²/2C falls from 5 mJ to 2.5 mJ. The field did work on whatever changed the capacitor. V drops to 5 V, then recovers with τ = 2 s.',
+        'Charge needs time to pass the resistor, so Q is still 1 mC and U = Q²/(2C) falls from 5 mJ to 2.5 mJ. The field did work on whatever changed the capacitor. V drops to 5 V, then recovers with τ = 2 s.',
     },
   },
   misconception: {

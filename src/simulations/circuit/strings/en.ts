@@ -29,9 +29,9 @@ export const en = {
   headings: { power: 'Where the energy goes', electrons: 'What really moves', loop: 'Around the loop' },
   middleSchool: {
     principle:
-      'The wire is already full of charge, and the battery pushes all of it around the loop together, like the chain of a bicycle. Voltage is how hard the battery pushes. Resistance is how much the resistor holds the flow back. Divide one by the other and you have the current.',
+      'The wire is already full of charge, and the battery pushes all of it around the loop together, like the chain of a bicycle. Voltage is how hard the battery pushes. Resistance is how much the resistor holds the flow back. Divide the voltage by the resistance and you have the current. This is Ohm’s law.',
     power:
-      'The resistor warms up as the current squeezes through it. Multiply the voltage by the current to find how many joules it gives off each second. Lower the resistance and watch it glow.',
+      'The resistor warms up as the current squeezes through it. Multiply the voltage by the current to find the power: the energy it gives off each second. Lower the resistance and watch it glow.',
   },
   highSchool: {
     principle:
@@ -51,7 +51,7 @@ export const en = {
   examples: {
     doubleResistance: { title: 'Twice the resistance', description: '12 V across 200 Ω: half the current' },
     doubleVoltage: { title: 'Twice the voltage', description: '24 V across 100 Ω: four times the power' },
-    doubleBoth: { title: 'Twice both', description: '24 V across 200 Ω: the same current' },
+    doubleBoth: { title: 'Double both', description: '24 V across 200 Ω: the same current, twice the power' },
     flashlight: { title: 'Flashlight', description: 'Two cells and a 3.6 Ω bulb' },
   },
   questions: {
@@ -65,7 +65,7 @@ export const en = {
       prompt: 'A 100 Ω resistor gives off 1.44 W at 12 V. You double the voltage. What happens to the power?',
       answers: {
         unchanged: 'It stays the same',
-        doubles: 'It doubles',
+        doubles: 'It becomes twice as large',
         quadruples: 'It becomes four times as large',
       },
       reason:
@@ -73,7 +73,7 @@ export const en = {
     },
     university: {
       prompt:
-        'You replace the 100 Ω resistor with one twice as long, of the same material and cross-section, and raise the voltage from 12 V to 24 V. What happens to the power?',
+        'A 100 Ω resistor gives off 1.44 W at 12 V. You replace it with one twice as long, of the same material and cross-section, and raise the voltage to 24 V. What happens to the power?',
       answers: { doubles: 'It doubles', halves: 'It halves', unchanged: 'It stays the same' },
       reason:
         'E = V/L is unchanged, and so are J and the power density J·E. The volume has doubled, so the power goes from 1.44 W to 2.88 W.',

@@ -53,7 +53,7 @@ export const ja: JapaneseStrings<CircuitStrings> = {
   examples: {
     doubleResistance: { title: '抵抗を2倍', description: '12 V・200 Ω：電流は半分' },
     doubleVoltage: { title: '電圧を2倍', description: '24 V・100 Ω：電力は4倍' },
-    doubleBoth: { title: '両方を2倍', description: '24 V・200 Ω：電流は同じ' },
+    doubleBoth: { title: '両方を2倍', description: '24 V・200 Ω：電流は同じ、電力は2倍' },
     flashlight: { title: '懐中電灯', description: '乾電池2個と 3.6 Ω の豆電球' },
   },
   questions: {
@@ -72,7 +72,7 @@ export const ja: JapaneseStrings<CircuitStrings> = {
     },
     university: {
       prompt:
-        '100 Ω の抵抗器を、材質と断面積が同じで長さが2倍のものに替え、電圧を 12 V から 24 V に上げます。消費電力はどうなるでしょうか。',
+        '100 Ω の抵抗器は、12 V で 1.44 W を消費します。これを材質と断面積が同じで長さが2倍のものに替え、電圧を 24 V に上げます。消費電力はどうなるでしょうか。',
       answers: { doubles: '2倍になる', halves: '半分になる', unchanged: '変わらない' },
       reason:
         'E = V/L が変わらないので、J も単位体積あたりの発熱 J·E も同じです。体積が2倍なので、電力は 1.44 W から 2.88 W になります。',

@@ -5,7 +5,7 @@ export const en = {
     fluxDensity: 'Magnetic field',
     turnCount: 'Turns',
     angularFrequency: 'Angular frequency',
-    loadResistance: 'Load',
+    loadResistance: 'Load resistance',
     showsFlux: 'Flux',
   },
   canvas: {
@@ -40,7 +40,7 @@ export const en = {
     angle: { name: 'Angle', meaning: 'Angle from the field to the coil’s normal' },
     flux: { name: 'Flux', meaning: 'Field passing through one turn at this instant' },
     emf: { name: 'EMF now', meaning: 'Voltage between the brushes at this instant' },
-    loadResistance: { name: 'Load', meaning: 'Resistance of the lamp' },
+    loadResistance: { name: 'Load resistance', meaning: 'Resistance of the lamp' },
     power: { name: 'Power now', meaning: 'Rate at which the lamp takes energy at this instant' },
     meanPower: { name: 'Mean power', meaning: 'Power averaged over a revolution' },
     rmsEmf: {
@@ -58,22 +58,23 @@ export const en = {
     motionalEmf: 'What pushes the charges',
   },
   middleSchool: {
+    fieldName: 'Magnetic field',
     principle:
       'Push a magnet into a coil and a current flows, but only while the magnet moves. A generator keeps the movement going by spinning the coil between two poles. Watch the dots where field lines pass through the coil: they come and go as it spins. That change makes a voltage, called the EMF, and the voltage lights the lamp.',
     moreVoltage:
-      'Wind more turns, use a stronger magnet, make the coil bigger or spin it faster. Double any one of the four and the highest voltage doubles too.',
+      'Wind more turns, use a stronger magnet, give the coil more area, or spin it faster. Double any one of the four and the highest voltage doubles too.',
     alternation:
-      'Each side of the coil sweeps across the field one way, then comes back the other way, so the current reverses every half revolution. This is alternating current, the kind in a wall socket. Each end of the coil is joined to its own ring, and brushes slide on the rings so that the wires never twist.',
+      'Each side of the coil sweeps across the field one way, then comes back the other way, so the current reverses every half revolution. This is alternating current, the kind in a wall outlet. Its frequency f is the number of round trips each second. Each end of the coil is joined to its own ring, and brushes slide on the rings so that the wires never twist.',
     energy:
       'The magnet is not used up. The lamp’s energy comes from whatever turns the axle: falling water, wind, steam, or your legs on a bicycle. The brighter the lamp, the harder the axle is to turn.',
   },
   highSchool: {
     principle:
-      'The flux through the coil is greatest when its face is square to the field, and follows a cosine as it turns. By Faraday’s law the EMF is N times the rate at which the flux falls. Turn on Flux in the graph: where the dashed curve is flat the EMF is zero, and where it is steepest the EMF peaks.',
+      'The flux through the coil is greatest when its face is perpendicular to the field, and follows a cosine as it turns. By Faraday’s law the EMF is N times the rate at which the flux falls. Switch on “Flux” above the graph: where the dashed curve is flat the EMF is zero, and where it is steepest the EMF peaks.',
     direction:
       'The two upright sides, each of length l, move at speed v and carry their charges across the field. The side near the S pole is moving away from you, so Fleming’s right-hand rule sends its current down; near the N pole the current goes up. Both sides drive the same way around the loop, and their EMFs add. The sides trade places every half revolution, so the current in the lamp reverses.',
     power:
-      'The lamp heats whichever way the current flows, so the power peaks twice in each revolution. The square of a sine averages one half, which makes the mean power half the peak power. A mains voltage is quoted as the effective value, not the peak.',
+      'The lamp heats whichever way the current flows, so the power peaks twice in each revolution. The square of a sine averages one half, which makes the mean power half the peak power. Household voltage is quoted as the effective, or RMS, value: 120 V peaks at 170 V.',
   },
   university: {
     principle:
@@ -97,9 +98,9 @@ export const en = {
       prompt:
         'A coil spins about once a second, and its voltage peaks at 3 V. You spin it half as fast. What happens to the peaks on the graph?',
       answers: {
-        lower: 'They only get lower',
-        lessFrequent: 'They only come less often',
-        both: 'They get lower and come less often',
+        lower: 'They get lower, and come just as often',
+        lessFrequent: 'They stay as high, and come less often',
+        both: 'They get lower, and come less often',
       },
       reason:
         'Each revolution takes twice as long, so the peaks come half as often. The field through the coil also changes half as quickly, so they drop to 1.5 V.',
@@ -113,10 +114,10 @@ export const en = {
     },
     university: {
       prompt:
-        'A 100-turn coil spins at 6 rad/s in 0.5 T and feeds 100 Ω. You double the field and halve the angular frequency. What happens to the mean torque needed to turn it?',
+        'A 100-turn coil of area 0.01 m² spins at 6 rad/s in 0.5 T and feeds 100 Ω. You double the field and halve the angular frequency. What happens to the mean torque needed to turn it?',
       answers: { doubles: 'It doubles', unchanged: 'It stays the same', halves: 'It halves' },
       reason:
-        'Bω is unchanged, so the peak stays at 3 V and the mean power at 45 mW. The same power at half the speed takes twice the torque: 15 mN·m instead of 7.5 mN·m.',
+        'Bω is unchanged, so the peak stays at 3 V and the mean power at 45 mW. The same power at half the speed takes twice the torque: 15 mN·m instead of 7.5 mN·m. Open the example, then read the torque in this sheet.',
     },
   },
   misconception: {

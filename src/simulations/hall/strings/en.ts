@@ -48,8 +48,9 @@ export const en = {
     sign: 'Which charges are moving?',
   },
   middleSchool: {
+    fieldName: 'Magnetic field',
     principle:
-      'A magnet pushes sideways on a wire that carries a current: that is how a motor turns. The push really acts on the tiny moving charges inside, called carriers, and its name is the Lorentz force. In this slab it steers them toward one edge, where they pile up. The pile pushes newcomers back, and it grows until the two pushes on the large carrier are equal. From then on, the carriers go straight. Flip a switch and watch it happen.',
+      'A magnet pushes sideways on a wire that carries a current: that is how a motor turns. The push really acts on the tiny moving charges inside, called carriers. It is known as the Lorentz force. In this slab it steers the carriers toward one edge, where they pile up. The pile pushes newcomers back. It grows until the two pushes are equal, and then the carriers go straight. Reverse the field and watch the two arrows on the large carrier.',
     voltage:
       'One edge is now + and the other is −, like the ends of a weak battery, and the meter reads the Hall voltage between them. Double the current or the magnetic field, and the voltage doubles. That is how a sensor measures a magnet’s strength. Fewer carriers or a thinner slab also raise it, because each carrier must then move faster to carry the same current.',
     sign: 'In most metals the carriers are electrons, which are negative. In some materials they are holes: gaps left by missing electrons, which move like positive charges. Both kinds are pushed to the same edge. If that edge turns +, the carriers are holes. If it turns −, they are electrons. The meter tells you about particles far too small to see.',
@@ -65,7 +66,7 @@ export const en = {
   },
   university: {
     principle:
-      'Take x to the right, y up and B along z. In the Drude model, carriers of effective mass m lose their momentum in a mean time τ, and in the steady state this drag balances the Lorentz force. No current can leave through the edges, so the velocity has no y component. Surface charge accumulates until its field cancels v × B exactly. The current density along the slab is J = nqv.',
+      'Take x to the right, y up and z out of the screen, with B along the z axis. In the Drude model, carriers of effective mass m lose their momentum in a mean time τ, and in the steady state this drag balances the Lorentz force. No current can leave through the edges, so the velocity has no y component. Surface charge accumulates until its field cancels v × B exactly. The current density along the slab is J = nqv.',
     voltage:
       'Both m and τ drop out of the transverse equation, so the Hall coefficient measures n and q alone. Integrating the field across the width, with J = I/(wt), gives a voltage that depends on the sheet density nt. The contacts must be directly opposite each other, or they also pick up part of the resistive drop along x. That offset is even in B, so experimenters reverse the field and take half the difference.',
     sign: 'The conductivity nq²τ/m is even in q, and so is blind to its sign. The magnetic force density J × B is fixed by the current, so the field that cancels it, and with it the Hall coefficient, is odd in q. The positive coefficients of p-type silicon and of zinc have no free-electron explanation. They arise from nearly full bands, whose empty states respond to fields as positive carriers.',

@@ -67,14 +67,14 @@ export const en = {
   middleSchool: {
     principle:
       'There is no battery here, yet a current flows when you move the magnet. Whenever the magnetic field inside a coil changes, every turn of wire acts like a tiny battery. The turns are joined end to end, so their voltages add up. Stop the magnet, and the voltage is gone.',
-    size: 'Move the magnet faster, and the field changes faster: each turn makes more voltage. Wind more turns, and there are more voltages to add. A stronger magnet would help too. Bicycle dynamos and power stations make electricity this way.',
+    size: 'Move the magnet faster, and the field changes faster: each turn makes more voltage. Wind more turns, and there are more voltages to add. A stronger magnet would help too. Bicycle generators and power plants make electricity this way.',
     direction:
       'The current turns the coil into an electromagnet that resists whatever you do. Push an N pole in, and the near end becomes an N pole that pushes back. Pull it out, and that end becomes an S pole that holds on. So the current reverses when you reverse the motion, or turn the magnet around.',
   },
   highSchool: {
     principle:
       'Magnetic flux Φ measures how much field passes through one turn: picture the number of field lines that thread it. Faraday’s law says that each turn develops an EMF equal to the rate at which its flux changes. The N turns are in series, so the coil gives N times as much.',
-    lenz: 'The minus sign says that the induced current opposes the change in flux. As the N pole approaches from the left, the rightward flux grows, so the coil makes a leftward field. Point your right thumb left: your fingers curl up the front of the coil, as the arrows do. Once the magnet is past the center the flux falls, and the current reverses to keep it up.',
+    lenz: 'The minus sign says that the induced current opposes the change in flux. As an N pole approaches from the left, the rightward flux grows, so the coil makes a leftward field. Point your right thumb left: your fingers curl up the front of the coil, as the arrows do. Once the magnet is past the center the flux falls, and the current reverses to keep it up.',
     energy:
       'The induced poles repel the magnet as it arrives and attract it as it leaves, so your hand does work both ways. That work becomes heat in the resistance R. If the current ran the other way, it would speed the magnet up and heat the wire for nothing, which conservation of energy forbids.',
   },
@@ -82,7 +82,7 @@ export const en = {
     principle:
       'The EMF around a closed loop is minus the rate of change of the flux through any surface that the loop bounds, with the two orientations tied by the right-hand rule. Here the normal points right. The wire bounds the same flux N times, so the flux linkage is NΦ.',
     pulse:
-      'The flux is modeled as a bell curve of height Φ₀ that halves at a distance d₀. By the chain rule, the EMF is the velocity times the slope of that curve. It vanishes at the center, where the flux is greatest, and peaks at the inflection points x = ±d₀/√3, with magnitude 0.65 NΦ₀v/d₀.',
+      'The flux is modeled as a bell curve of height Φ₀ that halves at a distance d₀. By the chain rule, the EMF is proportional to the velocity times the slope of that curve. It vanishes at the center, where the flux is greatest, and peaks at the inflection points x = ±d₀/√3, with magnitude 0.65 NΦ₀v/d₀.',
     charge:
       'Integrating I = ε/R removes time from the problem: the charge Q depends only on the flux at the start and at the end. A faster move gives a taller, narrower pulse of the same area, and a whole pass moves no net charge. A search coil measures flux this way.',
     frames:

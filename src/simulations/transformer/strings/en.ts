@@ -74,13 +74,13 @@ export const en = {
     energy:
       'A transformer passes energy along and adds none. Power is voltage times current, and it is the same on both sides. So the side with the higher voltage always has the smaller current.',
     picture:
-      'The dots show the current, and the lines in the core show the magnetic field. The arrows B₁ and B₂ are the fields of the two currents, which always cancel. The field left in the core comes from a tiny extra current, too small to draw. Since the voltage and current never hold still, the numbers are RMS values: the steady values that would light the lamp just as brightly.',
+      'The dots show the current, and the lines in the core show the magnetic field. The arrows B₁ and B₂ are the fields that the two currents make. They always cancel. The field left in the core comes from a tiny extra current, too small to draw. Since the voltage and current never hold still, the numbers are RMS values: the steady values that would light the lamp just as brightly.',
   },
   highSchool: {
     principle:
       'The iron core guides the same magnetic flux Φ through every turn of both coils. When it changes by ΔΦ in a time Δt, Faraday’s law gives each coil an induced EMF ε in proportion to its turns. In the primary, ε₁ balances the source. In the secondary, ε₂ drives the lamp. Divide one by the other and the flux drops out.',
     power:
-      'An ideal transformer neither stores nor wastes energy, so the power in equals the power out. Whatever factor multiplies the voltage must divide the current. This is why power lines run at high voltage: the same power needs less current, and the wires heat far less.',
+      'An ideal transformer neither stores nor wastes energy, so the power in equals the power out. If the secondary has twice the primary’s voltage, it carries half the primary’s current. This is why power lines run at high voltage: the same power needs less current, and the wires heat far less.',
     lenz: 'By Lenz’s law, the field B₂ of the secondary current opposes the field B₁ of the primary current: the two arrows run opposite ways around the core. The source then supplies just enough current to cancel B₂ and keep the flux as it was. (The flux itself needs only a tiny extra current, which is not drawn.) Lower the load resistance: both currents grow, and Φ₀ stays the same.',
     rms: 'The readouts are RMS values, the steady voltage and current that would deliver the same mean power. The graph shows the instantaneous voltages v₁ and v₂, whose peaks are √2 times as large. Notice that they peak as the flux passes through zero, where it changes fastest.',
   },
@@ -89,9 +89,9 @@ export const en = {
       'With perfect coupling, one flux Φ links every turn, and a winding of N turns has the induced EMF −N dΦ/dt. The windings have no resistance, so each terminal voltage is equal and opposite to that EMF. Here v is the potential of the upper terminal relative to the lower, and Φ is positive clockwise. The ratio holds at every instant, and therefore for the RMS values.',
     flux: 'The source imposes v₁, so the flux is its integral, whatever the load. For a sinusoid with ω = 2πf, it lags by a quarter cycle, and its amplitude is proportional to V₁/(fN₁). Iron saturates near 1.5 to 2 T, so a lower frequency needs a thicker core or more turns, and direct current cannot be transformed at all.',
     ampereTurns:
-      'Apply Ampère’s law around a core of length L, cross-section A and permeability μ, with i₁ entering its upper terminal and i₂ leaving. As μ → ∞, the magnetizing current that sustains Φ vanishes, and the load currents’ fields B₁ and B₂ cancel exactly. That is why the flux can peak while both drawn currents are zero.',
+      'Apply Ampère’s law around a core of path length l, cross-section A and permeability μ, with i₁ entering its upper terminal and i₂ leaving. As μ → ∞, the magnetizing current that sustains Φ vanishes, and the load currents’ fields B₁ and B₂ cancel exactly. That is why the flux can peak while both drawn currents are zero.',
     power:
-      'Multiplying the two ratios gives v₁i₁ = v₂i₂ at every instant: the field energy Φ²L/(2μA) vanishes, so the core stores nothing. To the source, transformer and load look like a single resistance, scaled by the square of the turns ratio. This is the basis of impedance matching.',
+      'Multiplying the two ratios gives v₁i₁ = v₂i₂ at every instant: as μ → ∞, the core stores no field energy. To the source, transformer and load look like a single resistance, scaled by the square of the turns ratio. This is the basis of impedance matching.',
   },
   examples: {
     stepUp: { title: 'Step up', description: '100 turns to 200: twice the voltage' },
@@ -109,7 +109,7 @@ export const en = {
     highSchool: {
       prompt:
         'A transformer with 100 primary and 50 secondary turns draws 0.25 A from a 100 V source to run a 100 Ω lamp. You double the secondary turns. What happens to the primary current?',
-      answers: { halved: 'It halves', quadrupled: 'It becomes four times as large', doubled: 'It doubles' },
+      answers: { halved: 'It halves', quadrupled: 'It quadruples', doubled: 'It doubles' },
       reason:
         'V₂ doubles, and so does I₂, so the lamp takes 100 W instead of 25 W. The source is still at 100 V and must supply all of it: I₁ = 1 A.',
     },
@@ -128,7 +128,7 @@ export const en = {
   misconception: {
     claim: '“A step-up transformer gives out more power than it takes in.”',
     correction:
-      'It gives out more voltage, and less current by the same factor. When extra turns make the lamp brighter, the extra power comes from the source: watch P₁ rise together with P₂.',
+      'The voltage comes out higher than it went in, and the current lower by the same factor. When extra turns make the lamp brighter, the extra power comes from the source: watch P₁ rise together with P₂.',
   },
   limitations:
     'The transformer is ideal: the wire has no resistance, no flux leaks out, and the core needs no magnetizing current, never saturates and never warms. Real cores are stacked from thin insulated sheets, as drawn, to limit eddy currents. The lamp has a fixed resistance and never burns out. One drawn loop stands for 10 turns up to 200 turns, and for more beyond that.',

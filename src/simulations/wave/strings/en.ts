@@ -85,7 +85,7 @@ export const en = {
     },
     energy: {
       heading: 'The Poynting vector',
-      text: 'Poynting’s theorem identifies S as the flux of field energy, which E and B share equally in this wave. S, drawn as the thickness of the band, varies as the square of the cosine, so it pulses at twice the frequency and never points backward. Its time average ⟨S⟩ is half its peak; I is that average relative to its value at A = 1. An absorbing surface facing the wave feels a pressure ⟨S⟩/c.',
+      text: 'Poynting’s theorem identifies S as the flux of field energy, which E and B share equally in this wave. S, drawn as the thickness of the band, varies as the square of the cosine, so it pulses at twice the frequency and never points backward. Its time average ⟨S⟩ is half its peak; the intensity I is that average relative to its value at A = 1. An absorbing surface facing the wave feels a pressure ⟨S⟩/c.',
     },
   },
   examples: {
@@ -106,21 +106,21 @@ export const en = {
   questions: {
     middleSchool: {
       prompt:
-        'A wave in a vacuum has a wavelength of 1 and a frequency of 1 Hz. You raise the frequency to 2 Hz. What happens?',
+        'A wave in a vacuum has a wavelength of 1 unit and a frequency of 1 Hz. You raise the frequency to 2 Hz. What happens?',
       answers: {
         speedDoubles: 'It travels twice as fast',
         wavelengthHalves: 'The wavelength halves',
         wavelengthDoubles: 'The wavelength doubles',
       },
       reason:
-        'In a vacuum the speed cannot change. Twice as many crests must fit into the same distance: 0.5 × 2 Hz = 1 unit/s.',
+        'In a vacuum the speed cannot change. Twice as many crests must fit into the same distance, so the wavelength halves: 0.5 × 2 Hz = 1 unit/s.',
     },
     highSchool: {
       prompt:
         'You lower the amplitude of a wave from 0.8 to 0.4, and change nothing else. What happens to its intensity?',
       answers: {
         unchanged: 'It stays the same',
-        half: 'It falls to a half',
+        half: 'It falls to half',
         quarter: 'It falls to a quarter',
       },
       reason:
@@ -144,7 +144,7 @@ export const en = {
       'Nothing travels along the curve. It is a graph: each arrow shows the strength and direction of the field at a point on the straight axis. A taller curve means a stronger field, not a wider beam.',
   },
   limitations:
-    'The wave has one frequency and one polarization, and it has no source, never spreads and is never absorbed. Lengths and fields are in relative units, and E and B are drawn to the same height. With λ and f set separately, each pair stands for a different medium, and the intensity ignores that difference. Visible light oscillates more than 10¹⁴ times a second.',
+    'The wave has one frequency and one polarization, and it has no source, never spreads and is never absorbed. Lengths and fields are in relative units, so the vacuum setting shows c as 1 unit/s. E and B are drawn to the same height. With λ and f set separately, each pair stands for a different medium, and the intensity ignores that difference. Visible light oscillates more than 10¹⁴ times a second.',
 };
 
 export type WaveStrings = typeof en;
