@@ -72,6 +72,16 @@ test('acceptance 3: with 20 charges, a tap adds none and shows the toast', async
   expect(within(screen.getByTestId('toast')).getByText('Maximum 20 charges')).toBeTruthy();
 });
 
+test('frames that take longer than 24 ms reduce the number of particles', async () => {
+  await launch();
+  await press('example-parallelPlates');
+  const initialCount = getSubpaths('field-particles').length;
+
+  await advanceTime(3, 30);
+
+  expect(getSubpaths('field-particles').length).toBeLessThan(initialCount / 2);
+});
+
 test('a ring fills while the finger is held', async () => {
   await launch();
   await beginTouch(LEFT);

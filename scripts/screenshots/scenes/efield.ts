@@ -5,7 +5,7 @@ export const SCENES: Scene[] = [
   ...createFieldScenes({
     type: 'efield',
     exampleKey: 'quadrupole',
-    sourcePosition: { x: 0.72, y: 0.28 },
+    sourcePosition: { x: 0.72, y: 0.27 },
     maximumCount: 20,
     overlayName: 'showsEquipotentials',
   }),

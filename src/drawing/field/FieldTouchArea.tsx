@@ -89,7 +89,7 @@ export function FieldTouchArea<Source extends PlacedSource>({
     <>
       {ring && <LongPressRing {...ring} />}
       <GestureDetector gesture={gesture}>
-        <View style={StyleSheet.absoluteFill} />
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
     </>
   );

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { type ComponentType, memo, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Animated } from 'react-native';
 import type { PlacedSource } from '../../physics/field/arrangement';
-import { Sprite } from './Sprite';
+import { PIVOT_STYLE, Sprite } from './Sprite';
 import type { FieldController } from './types';
 import { useSpring } from './useSpring';
 
@@ -13,23 +13,22 @@ export interface SourceSymbolProps<Source> {
   readonly isSelected: boolean;
 }
 
-interface SourceSpriteProps extends SourceSymbolProps<PlacedSource> {
-  readonly SourceSymbol: ComponentType<SourceSymbolProps<PlacedSource>>;
+interface SourceSpriteProps<Source> extends SourceSymbolProps<Source> {
+  readonly SourceSymbol: ComponentType<SourceSymbolProps<Source>>;
   readonly isNew: boolean;
 }
 
 function ScaleIn({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Animated.View style={{ transform: [{ scale: useSpring(1, INITIAL_SCALE) }] }}>{children}</Animated.View>
-  );
+  const scale = useSpring(1, INITIAL_SCALE);
+  return <Animated.View style={[PIVOT_STYLE, { transform: [{ scale }] }]}>{children}</Animated.View>;
 }
 
-const SourceSprite = memo(function SourceSprite({
+function SourceSprite<Source extends PlacedSource>({
   source,
   isSelected,
   SourceSymbol,
   isNew,
-}: SourceSpriteProps): ReactElement {
+}: SourceSpriteProps<Source>): ReactElement {
   const [isAnimated] = useState(isNew);
   const symbol = <SourceSymbol source={source} isSelected={isSelected} />;
   return (
@@ -37,7 +36,10 @@ const SourceSprite = memo(function SourceSprite({
       {isAnimated ? <ScaleIn>{symbol}</ScaleIn> : symbol}
     </Sprite>
   );
-});
+}
+
+// The cast restores the type parameter that `memo` erases.
+const MemoizedSourceSprite = memo(SourceSprite) as typeof SourceSprite;
 
 interface SourceSpritesProps<Source extends PlacedSource> {
   readonly store: FieldController<Source>;
@@ -54,13 +56,12 @@ export const SourceSprites = observer(function SourceSprites<Source extends Plac
   return (
     <>
       {sources.map((source) => (
-        <SourceSprite
+        <MemoizedSourceSprite
           key={source.id}
           source={source}
           isSelected={source.id === selectedId}
           isNew={!initialSources.includes(source)}
-          // `memo` erases the type parameter. The symbol only ever receives this list's own sources.
-          SourceSymbol={SourceSymbol as SourceSpriteProps['SourceSymbol']}
+          SourceSymbol={SourceSymbol}
         />
       ))}
     </>

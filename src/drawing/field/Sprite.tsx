@@ -1,9 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Point } from '../../types/geometry';
 import { CanvasLayer } from '../CanvasLayer';
 import { useViewport } from '../viewport';
 import { projectPosition } from './projection';
+
+/** A view that moves, turns or scales its children about its origin. They overflow its one point. */
+export const PIVOT_STYLE: ViewStyle = {
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  width: 1,
+  height: 1,
+  transformOrigin: 'left top',
+  pointerEvents: 'none',
+};
 
 /** Puts the origin of its children at a model position. Moving it rasterizes nothing. */
 export function Sprite({
@@ -15,7 +26,7 @@ export function Sprite({
   const { x, y } = projectPosition(position);
   const transform = [{ translateX: x * scale }, { translateY: y * scale }];
   return (
-    <View testID={testID} style={[styles.sprite, { transform }]}>
+    <View testID={testID} style={[PIVOT_STYLE, { transform }]}>
       {children}
     </View>
   );
@@ -29,7 +40,3 @@ export function SpriteLayer({
   const bounds = { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
   return <CanvasLayer bounds={bounds}>{children}</CanvasLayer>;
 }
-
-const styles = StyleSheet.create({
-  sprite: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
-});

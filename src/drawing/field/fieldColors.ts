@@ -38,7 +38,8 @@ function createFieldColors({ isDark, palette, heatMaps }: Theme, name: FieldName
     bands: createBandColors(heatMaps[name]),
     line: mixColors(palette.onSurface, accent, name === 'magnetic' ? 0.3 : 0.12),
     lineOpacity: isDark ? 0.55 : 0.62,
-    particleGlow: accent,
+    // The light theme's dark cyan would make a shadow, not a glow.
+    particleGlow: name === 'magnetic' ? DARK_THEME.palette.flux : accent,
     particleCore: isDark ? mixColors(accent, palette.onFill, 0.55) : accent,
   };
 }

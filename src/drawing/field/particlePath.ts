@@ -4,7 +4,7 @@ import { PATH_SCALE } from './fieldPaths';
 
 /** Canvas units a second. The particles show the field's direction, so their speed is the same everywhere. */
 const PARTICLE_SPEED = 36;
-const MINIMUM_SPACING = 32;
+const MINIMUM_SPACING = 40;
 /** The spacing changes in steps, so that a small change of the lines does not move every particle. */
 const SPACING_STEP = 8;
 /** The count varies as particles enter and leave, so its mean is kept below the budget. */
@@ -33,7 +33,7 @@ export function createParticlePath(
     const offset = wrapToPeriod(line.direction * PARTICLE_SPEED * elapsedSeconds + stagger, spacing);
     for (let distance = offset, length = getLineLength(line); distance < length; distance += spacing) {
       const { x, y } = getLinePoint(line, distance);
-      dots.push('M' + round(x * PATH_SCALE) + ' ' + round(y * PATH_SCALE) + 'h1');
+      dots.push(`M${round(x * PATH_SCALE)} ${round(y * PATH_SCALE)}h1`);
     }
   });
   return dots.slice(0, budget).join('');

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useMemo, useState } from 'react';
 import { Animated } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { projectAngle, projectVector } from '../../drawing/field/projection';
-import { Sprite, SpriteLayer } from '../../drawing/field/Sprite';
+import { PIVOT_STYLE, Sprite, SpriteLayer } from '../../drawing/field/Sprite';
 import { useSpring } from '../../drawing/field/useSpring';
 import { createPolylinePath } from '../../drawing/paths';
 import { FULL_TURN } from '../../physics/constants';
@@ -71,7 +71,7 @@ const Needle = memo(function Needle({ rotation }: { readonly rotation: number | 
     [degrees],
   );
   return (
-    <Animated.View testID="compass-needle" style={style}>
+    <Animated.View testID="compass-needle" style={[PIVOT_STYLE, style]}>
       <NeedleImage isIdle={rotation === undefined} />
     </Animated.View>
   );

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
-import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
-import { LayerChips } from '../../drawing/field/LayerChips';
+import type { Readout } from '../../components/ReadoutGrid';
+import { FieldPanel } from '../../drawing/field/FieldPanel';
 import { SelectionButtons } from '../../drawing/field/SelectionButtons';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import { splitAngle } from './formulas';
@@ -31,17 +31,8 @@ function getReadouts({ store, translate }: MagneticProps): Readout[] {
   ];
 }
 
-export function MagneticReadouts(props: MagneticProps): ReactElement {
-  return <ReadoutGrid getReadouts={() => getReadouts(props)} />;
-}
-
 export function MagneticPanel(props: MagneticProps): ReactElement {
-  return (
-    <>
-      <MagneticReadouts {...props} />
-      <LayerChips store={props.store} />
-    </>
-  );
+  return <FieldPanel store={props.store} getReadouts={() => getReadouts(props)} />;
 }
 
 export function MagneticToolbarActions(props: MagneticProps): ReactElement {

@@ -98,7 +98,7 @@ export function createFormulas(model: MagneticModel): MagneticFormulas {
     inverseCube: LAWS.middleSchool,
     earthRatio: tex`${B} ÷ ${earthFluxDensity} = ${fluxDensity} ÷ ${earthFluxDensity} = ${typesetValue(values.earthRatio)}`,
     axis: tex`${B} = \frac{μ_0}{4π} \frac{2m}{r^3}`,
-    nearest: tex`${colorize('flux', 'B_1')} = \frac{μ_0}{4π} \frac{m}{r^3} \sqrt{1 + 3\paren{\cos θ}^2}${nearestField}`,
+    nearest: tex`${colorize('flux', 'B_1')} = \frac{μ_0}{4π} \frac{m}{r^3} \sqrt{1 + 3\cos^2 θ}${nearestField}`,
     vectorSum: tex`${B_VECTOR} = ${firstVector} + ${secondVector} + … \quad ${B} = ${fluxDensity}`,
     dipoleSum: tex`${LAWS.university} \quad ${B} = ${fluxDensity}`,
     gauss: tex`∇ ⋅ ${B_VECTOR} = 0 \quad ∮ ${B_VECTOR} ⋅ \text{d}\bold{A} = 0`,

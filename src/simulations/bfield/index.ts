@@ -5,7 +5,7 @@ import { createArrangementSchema, PLACED_SOURCE_SCHEMA } from '../../physics/fie
 import { defineSimulation } from '../defineSimulation';
 import { getCanvasActions } from './actions';
 import { MagneticCanvas } from './MagneticCanvas';
-import { MagneticPanel, MagneticReadouts, MagneticToolbarActions } from './MagneticPanel';
+import { MagneticPanel, MagneticToolbarActions } from './MagneticPanel';
 import { MagneticThumbnail } from './MagneticThumbnail';
 import { EXAMPLES } from './examples';
 import { describeState, getExplanation, QUESTIONS } from './explanation';
@@ -28,7 +28,7 @@ export const bfield = defineSimulation<MagneticParameters, MagneticModel, Magnet
   modelSchema: createArrangementSchema(MAGNET_SCHEMA, MAXIMUM_MAGNET_COUNT),
   Canvas: MagneticCanvas,
   Panel: MagneticPanel,
-  PresentationPanel: MagneticReadouts,
+  PresentationPanel: MagneticPanel,
   ToolbarActions: MagneticToolbarActions,
   Thumbnail: MagneticThumbnail,
   getFormula,

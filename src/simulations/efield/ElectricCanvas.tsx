@@ -41,7 +41,7 @@ const ChargeImage = memo(function ChargeImage(props: {
         <Circle
           r={SELECTION_RADIUS}
           fill={canvas}
-          fillOpacity={0.55}
+          fillOpacity={0.85}
           stroke={onSurface}
           strokeWidth={2.2}
           testID="selection-ring"

@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import type { ReactElement } from 'react';
-import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
-import { LayerChips } from '../../drawing/field/LayerChips';
+import type { Readout } from '../../components/ReadoutGrid';
+import { FieldPanel } from '../../drawing/field/FieldPanel';
 import { SelectionButtons } from '../../drawing/field/SelectionButtons';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import { computeFieldStrength, computePotential, MAXIMUM_CHARGE_COUNT, reverseCharge } from './model';
@@ -35,17 +35,8 @@ function getReadouts({ store, translate }: ElectricProps): Readout[] {
   ];
 }
 
-export function ElectricReadouts(props: ElectricProps): ReactElement {
-  return <ReadoutGrid getReadouts={() => getReadouts(props)} />;
-}
-
 export function ElectricPanel(props: ElectricProps): ReactElement {
-  return (
-    <>
-      <ElectricReadouts {...props} />
-      <LayerChips store={props.store} />
-    </>
-  );
+  return <FieldPanel store={props.store} getReadouts={() => getReadouts(props)} />;
 }
 
 export function ElectricToolbarActions(props: ElectricProps): ReactElement {

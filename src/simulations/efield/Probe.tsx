@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { projectAngle } from '../../drawing/field/projection';
-import { Sprite, SpriteLayer } from '../../drawing/field/Sprite';
+import { PIVOT_STYLE, Sprite, SpriteLayer } from '../../drawing/field/Sprite';
 import { createArrowPath } from '../../drawing/paths';
 import { computeLogarithmicFraction, interpolateLinearly } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
@@ -45,13 +45,11 @@ export const Probe = observer(function Probe({ store }: Pick<ElectricProps, 'sto
   const field = computeElectricField(sources, probePosition);
   const strength = Math.hypot(field.x, field.y);
   const fraction = computeLogarithmicFraction(strength, WEAKEST_FIELD, STRONGEST_FIELD);
+  const rotate = `${projectAngle(Math.atan2(field.y, field.x))}deg`;
   return (
     <Sprite position={probePosition} testID="probe">
       {strength > 0 && (
-        <View
-          testID="probe-arrow"
-          style={{ transform: [{ rotate: `${projectAngle(Math.atan2(field.y, field.x))}deg` }] }}
-        >
+        <View testID="probe-arrow" style={[PIVOT_STYLE, { transform: [{ rotate }] }]}>
           <FieldArrow reach={Math.round(interpolateLinearly(SHORTEST_REACH, LONGEST_REACH, fraction))} />
         </View>
       )}

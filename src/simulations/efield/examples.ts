@@ -31,9 +31,10 @@ export const EXAMPLES: readonly SimulationExample<ElectricParameters, ElectricMo
     },
   },
   {
+    // In an exact square, four lines would end at the null point and look like two that cross.
     key: 'quadrupole',
     model: {
-      sources: createCharges([0.28, 0.72, 1], [0.72, 0.72, -1], [0.72, 0.28, 1], [0.28, 0.28, -1]),
+      sources: createCharges([0.27, 0.7, 1], [0.72, 0.73, -1], [0.66, 0.29, 1], [0.25, 0.3, -1]),
       probePosition: OFF_AXIS,
     },
   },

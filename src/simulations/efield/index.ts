@@ -4,7 +4,7 @@ import { createArrangementSchema, PLACED_SOURCE_SCHEMA } from '../../physics/fie
 import { defineSimulation } from '../defineSimulation';
 import { getCanvasActions } from './actions';
 import { ElectricCanvas } from './ElectricCanvas';
-import { ElectricPanel, ElectricReadouts, ElectricToolbarActions } from './ElectricPanel';
+import { ElectricPanel, ElectricToolbarActions } from './ElectricPanel';
 import { ElectricThumbnail } from './ElectricThumbnail';
 import { EXAMPLES } from './examples';
 import { describeState, getExplanation, QUESTIONS } from './explanation';
@@ -24,7 +24,7 @@ export const efield = defineSimulation<ElectricParameters, ElectricModel, Electr
   modelSchema: createArrangementSchema(CHARGE_SCHEMA, MAXIMUM_CHARGE_COUNT),
   Canvas: ElectricCanvas,
   Panel: ElectricPanel,
-  PresentationPanel: ElectricReadouts,
+  PresentationPanel: ElectricPanel,
   ToolbarActions: ElectricToolbarActions,
   Thumbnail: ElectricThumbnail,
   getFormula,
