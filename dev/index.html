@@ -24,9 +24,6 @@
       * {
         scrollbar-width: none;
       }
-      [role='slider'] {
-        touch-action: pan-y;
-      }
       #root {
         display: flex;
         width: 100%;

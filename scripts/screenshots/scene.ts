@@ -23,13 +23,8 @@ export function createSimulationScene(type: string, name: string, prepare?: Scen
 }
 
 async function dragAllSliders(app: PreviewPage, endX: 0 | 1): Promise<void> {
-  for (const slider of await app.page.getByTestId(/^slider-/).all()) {
-    await app.drag(
-      String(await slider.getAttribute('data-testid')),
-      { x: 0.5, y: 0.5 },
-      { x: endX, y: 0.5 },
-      3,
-    );
+  for (const testId of await app.listTestIds(/^track-/)) {
+    await app.drag(testId, { x: 0.5, y: 0.5 }, { x: endX, y: 0.5 }, 3);
   }
   await app.getElement('formula').scrollIntoViewIfNeeded();
 }

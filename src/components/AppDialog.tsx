@@ -48,6 +48,7 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
             onDismiss={onCancel}
             // Paper's Dialog is this Modal with an English label that it does not let a caller replace.
             overlayAccessibilityLabel={translate('common.close')}
+            style={styles.dialogArea}
             contentContainerStyle={[styles.dialog, { width, backgroundColor: palette.surface }]}
           >
             <ScrollView
@@ -90,7 +91,9 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>): ReactElemen
 
 const styles = StyleSheet.create({
   visibleArea: { flex: 1 },
-  dialog: { alignSelf: 'center', maxHeight: '96%', borderRadius: 24 },
+  dialogArea: { paddingVertical: 4 },
+  // On iOS, Paper resolves a percentage against the dialog's own height, so only 100% leaves it whole.
+  dialog: { alignSelf: 'center', maxHeight: '100%', borderRadius: 24 },
   body: { flexGrow: 0 },
   content: { gap: 8, paddingHorizontal: 20, paddingTop: 20 },
   actions: {

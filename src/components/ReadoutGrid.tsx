@@ -35,7 +35,7 @@ const ReadoutTile = memo(function ReadoutTile(props: Readout & { readonly width:
       <AppText variant="value" color={color}>
         {unit === '°' ? number + unit : number}
         {unit !== '' && unit !== '°' && (
-          <AppText variant="caption" color="onSurfaceVariant">{` ${unit}`}</AppText>
+          <AppText variant="caption" color="onSurfaceVariant" style={styles.unit}>{` ${unit}`}</AppText>
         )}
       </AppText>
     </PanelCard>
@@ -76,6 +76,8 @@ export const ReadoutGrid = observer(function ReadoutGrid({
 });
 
 const styles = StyleSheet.create({
+  // Android applies the last nested lineHeight to the whole line, so the unit inherits the number's.
+  unit: { lineHeight: undefined },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: PANEL_GAP },
   tile: {
     flexGrow: 1,

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: PILL_RADIUS,
     borderBottomRightRadius: PILL_RADIUS,
   },
-  stackedSegment: { flexGrow: 0, flexBasis: 'auto' },
+  stackedSegment: { flex: 0, flexBasis: 'auto' },
   // The padding raises Paper's 38 pt button to 44 pt; the margin reclaims its 16 pt side padding for long labels.
   label: { paddingVertical: 3, marginHorizontal: -14, maxWidth: 400, fontWeight: '600' },
 });

@@ -43,11 +43,12 @@ export function WireParticles({
     }
   }
 
-  const strokeProps = { fill: 'none', stroke: palette[color], strokeLinecap: 'round' } as const;
+  // Dots have no area to fill. On iOS, `fill="none"` would add an outline and a clip to every frame.
+  const strokeProps = { stroke: palette[color], strokeLinecap: 'round' } as const;
   return (
     <>
       <Path d={dots} {...strokeProps} strokeWidth={13} strokeOpacity={isDark ? 0.2 : 0.16} />
-      <Path d={streaks} {...strokeProps} strokeWidth={4} strokeOpacity={0.75} />
+      <Path d={streaks} {...strokeProps} fill="none" strokeWidth={4} strokeOpacity={0.75} />
       <Path d={dots} {...strokeProps} strokeWidth={6.5} testID="wire-particles" />
     </>
   );

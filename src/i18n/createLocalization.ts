@@ -39,8 +39,16 @@ export function createLocalization(language: Language, catalog: Catalog): Locali
   });
 
   function createTranslator<Strings = StringTree>(namespace: string): Translate<Strings> {
-    return (key, values) =>
-      i18n.t(key as string, { ns: namespace, count: values?.count as number | undefined, replace: values });
+    // Readouts look up the same labels ten times a second, and a lookup in i18next is slow without a JIT.
+    const constantStrings = new Map<string, string>();
+    return (key: string, values) => {
+      if (values) {
+        return i18n.t(key, { ns: namespace, count: values.count as number | undefined, replace: values });
+      }
+      const text = constantStrings.get(key) ?? i18n.t(key, { ns: namespace });
+      constantStrings.set(key, text);
+      return text;
+    };
   }
 
   const dateFormat = new Intl.DateTimeFormat(language, { year: 'numeric', month: 'short', day: 'numeric' });

@@ -29,6 +29,15 @@ test('one gesture is one undo step', () => {
   expect([store.parameters.voltage, store.canUndo]).toEqual([12, false]);
 });
 
+test('a change during a gesture applies on the next frame', () => {
+  store.beginGesture();
+  store.setParameter('voltage', 13);
+
+  store.advanceFrame(1 / 60);
+
+  expect(store.parameters.voltage).toBe(13);
+});
+
 test.each([
   ['a reset', () => store.reset()],
   ['an example', () => store.loadExample('flashlight')],

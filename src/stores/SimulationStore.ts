@@ -13,6 +13,8 @@ const SPEEDS = [1, 4, 0.25];
 const STEP_SECONDS = 0.05;
 /** Just under 0.1 s, so that six frames at 60 Hz always complete an interval. */
 const SAMPLE_INTERVAL_SECONDS = 0.099;
+/** The longest that a due text sample waits for a frame without a slider change. */
+const MAXIMUM_SAMPLE_INTERVAL_SECONDS = 0.35;
 const MAXIMUM_UNDO_COUNT = 100;
 
 /** The running state of one open simulation, with its playback and undo history. */
@@ -34,6 +36,8 @@ export class SimulationStore implements SimulationController {
   private activeGestureCount = 0;
   private hasGestureUndoStep = false;
   private secondsSinceSample = 0;
+  /** Slider changes that wait for the next frame, so that the frame renders the canvas once. */
+  private readonly pendingParameters = new Map<string, ParameterValue>();
   private readonly budget = new ParticleBudget();
 
   constructor(readonly definition: SimulationDefinition) {
@@ -96,9 +100,12 @@ export class SimulationStore implements SimulationController {
 
   advanceFrame(realDeltaSeconds: number): void {
     this.budget.recordFrame(realDeltaSeconds);
+    const sampleInterval =
+      this.pendingParameters.size > 0 ? MAXIMUM_SAMPLE_INTERVAL_SECONDS : SAMPLE_INTERVAL_SECONDS;
+    this.applyPendingParameters();
     this.advanceModel(realDeltaSeconds * this.speed);
     this.secondsSinceSample += realDeltaSeconds;
-    if (this.secondsSinceSample >= SAMPLE_INTERVAL_SECONDS) {
+    if (this.secondsSinceSample >= sampleInterval) {
       this.sampleState();
     }
   }
@@ -109,6 +116,7 @@ export class SimulationStore implements SimulationController {
   }
 
   setPaused(isPaused: boolean): void {
+    this.applyPendingParameters();
     this.isPaused = isPaused;
     this.sampleState();
   }
@@ -117,15 +125,11 @@ export class SimulationStore implements SimulationController {
     this.speed = SPEEDS[(SPEEDS.indexOf(this.speed) + 1) % SPEEDS.length];
   }
 
-  setParameter(key: string, requestedValue: ParameterValue): void {
-    const parameter = this.parameterDefinitions[key];
-    const value =
-      parameter.kind === 'number' ? constrainValue(parameter, Number(requestedValue)) : requestedValue;
-    if (value === this.parameters[key]) {
-      return;
+  setParameter(key: string, value: ParameterValue): void {
+    this.pendingParameters.set(key, value);
+    if (!this.isGestureActive || this.isPaused) {
+      this.applyPendingParameters();
     }
-    const state = { ...this.getState(), parameters: { ...this.parameters, [key]: value } };
-    this.applyEdit(this.definition.applyParameterChange?.(state, key, this.parameters) ?? state);
   }
 
   editModel(update: (model: object) => object): void {
@@ -144,6 +148,7 @@ export class SimulationStore implements SimulationController {
   }
 
   endGesture(): void {
+    this.applyPendingParameters();
     this.activeGestureCount = Math.max(0, this.activeGestureCount - 1);
     if (!this.isGestureActive) {
       this.hasGestureUndoStep = false;
@@ -190,6 +195,22 @@ export class SimulationStore implements SimulationController {
     }
   }
 
+  private applyPendingParameters(): void {
+    this.pendingParameters.forEach((value, key) => this.applyParameter(key, value));
+    this.pendingParameters.clear();
+  }
+
+  private applyParameter(key: string, requestedValue: ParameterValue): void {
+    const parameter = this.parameterDefinitions[key];
+    const value =
+      parameter.kind === 'number' ? constrainValue(parameter, Number(requestedValue)) : requestedValue;
+    if (value === this.parameters[key]) {
+      return;
+    }
+    const state = { ...this.getState(), parameters: { ...this.parameters, [key]: value } };
+    this.applyEdit(this.definition.applyParameterChange?.(state, key, this.parameters) ?? state);
+  }
+
   private applyEdit(state: SimulationState): void {
     if (!this.hasGestureUndoStep) {
       this.pushUndoStep();
@@ -201,6 +222,7 @@ export class SimulationStore implements SimulationController {
 
   /** A replaced state also ends any gesture, whose control may have been unmounted with the old state. */
   private replaceState(state: SimulationState): void {
+    this.pendingParameters.clear();
     this.activeGestureCount = 0;
     this.hasGestureUndoStep = false;
     this.loadCount++;

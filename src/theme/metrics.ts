@@ -4,6 +4,8 @@ export const PANEL_PADDING = 12;
 export const PANEL_GAP = 8;
 export const SHEET_PADDING = 20;
 export const TOUCH_TARGET_SIZE = 44;
+/** How far a finger moves before its touch counts as a drag. */
+export const TOUCH_SLOP = 8;
 export const PILL_RADIUS = TOUCH_TARGET_SIZE / 2;
 export const MINIMUM_FONT_SIZE = 11;
 export const PRESENTATION_FONT_SIZE = 20;

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFaultyCatalog } from '../../dev/faultyCatalog';
 import { circuit } from '../../src/simulations/circuit';
 import {
@@ -55,11 +57,16 @@ describe('the clock', () => {
 describe('a slider', () => {
   test('makes one undo step of a drag', async () => {
     await launchCircuit();
-    const slider = screen.getByTestId('slider-voltage');
-    await fireEvent(slider, 'slidingStart', 121);
-    await fireEvent(slider, 'valueChange', 131);
-    await fireEvent(slider, 'valueChange', 141);
-    await fireEvent(slider, 'slidingComplete', 141);
+    // The thumb's center travels 240 pt, so 10 pt is 1 V.
+    await fireEvent(screen.getByTestId('track-voltage'), 'layout', {
+      nativeEvent: { layout: { width: 264 } },
+    });
+    await act(() =>
+      fireGestureHandler(
+        getByGestureTestId('pan-voltage'),
+        [132, 142, 152].map((x) => ({ state: State.ACTIVE, x })),
+      ),
+    );
     expect(getParameterText('voltage')).toBe('14 V');
 
     await press('undo');

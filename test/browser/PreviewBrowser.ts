@@ -92,6 +92,13 @@ export class PreviewBrowser {
     return previewPage;
   }
 
+  async listSimulationTypes(): Promise<string[]> {
+    const home = await this.openPage();
+    const testIds = await home.listTestIds(/^card-/);
+    await home.close();
+    return testIds.map((testId) => testId.replace('card-', ''));
+  }
+
   async close(): Promise<void> {
     await this.browser.close();
     this.server.close();

@@ -28,6 +28,12 @@ export class PreviewPage {
     return (await this.getElement(testId).getAttribute('aria-label')) ?? '';
   }
 
+  listTestIds(pattern: RegExp): Promise<string[]> {
+    return this.page
+      .getByTestId(pattern)
+      .evaluateAll((elements) => elements.map((element) => String(element.getAttribute('data-testid'))));
+  }
+
   async press(testId: string): Promise<void> {
     await this.getElement(testId).tap();
   }

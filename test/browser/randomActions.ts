@@ -7,7 +7,7 @@ type Action = (app: PreviewPage, random: Random) => Promise<unknown>;
 
 const BUTTONS = '[role=button], [role=switch], [role=radio]';
 const CANVAS = '[data-testid=canvas]';
-const SLIDERS = '[data-testid^=slider-]';
+const SLIDERS = '[data-testid^=track-]';
 const TYPED_TEXTS = ['', '0', '-1', '1e999', '1e-999', '4,7', '1,000', '１２', 'abc', '🧲', '0.123456789'];
 
 function pickItem<Item>(items: readonly Item[], random: Random): Item {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { TOUCH_SLOP } from '../../theme/metrics';
 import { type Plot, unprojectX } from './plot';
-
-/** A drag that moves this far vertically first scrolls the panel instead. */
-const SLOP = 8;
 
 interface GraphCursorAreaProps {
   readonly plot: Plot;
@@ -15,8 +13,8 @@ interface GraphCursorAreaProps {
 export function GraphCursorArea({ plot, onCursorChange }: GraphCursorAreaProps): ReactElement {
   const gesture = usePanGesture({
     testID: 'graph-cursor',
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
+    activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
+    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
     onBegin: ({ x }) => onCursorChange(unprojectX(plot, x)),
     onActivate: ({ x }) => onCursorChange(unprojectX(plot, x)),
     onUpdate: ({ x }) => onCursorChange(unprojectX(plot, x)),

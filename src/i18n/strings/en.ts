@@ -5,6 +5,8 @@ export const en = {
     close: 'Close',
     cancel: 'Cancel',
     ok: 'OK',
+    increase: 'Increase',
+    decrease: 'Decrease',
     examples: 'Examples',
     labeledValue: '{{label}}: {{value}}',
   },

@@ -8,6 +8,8 @@ export const ja: JapaneseStrings<AppStrings> = {
     close: '閉じる',
     cancel: 'キャンセル',
     ok: '決定',
+    increase: '増やす',
+    decrease: '減らす',
     examples: '設定例',
     labeledValue: '{{label}}：{{value}}',
   },
@@ -61,7 +63,7 @@ export const ja: JapaneseStrings<AppStrings> = {
     exit: '発表モードを終了',
     previousPreset: '前の設定',
     nextPreset: '次の設定',
-    noPresets: '保存した設定なし',
+    noPresets: '保存なし',
     nextSlider: '次のスライダーに切り替える',
   },
   presets: {

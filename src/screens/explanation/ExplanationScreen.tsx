@@ -17,7 +17,7 @@ import { Paragraph } from './Paragraph';
 import { QuestionCard } from './QuestionCard';
 import { VariableRow } from './VariableRow';
 
-/** Keeps lines short enough to read, and clear of a landscape phone's notch. */
+/** Keeps lines short enough to read. */
 const MAXIMUM_COLUMN_WIDTH = 600;
 
 export const ExplanationScreen = observer(function ExplanationScreen(): ReactElement {
@@ -30,17 +30,23 @@ export const ExplanationScreen = observer(function ExplanationScreen(): ReactEle
   const [columnWidth, setColumnWidth] = useState(
     Math.min(MAXIMUM_COLUMN_WIDTH, useSafeAreaFrame().width - 2 * SHEET_PADDING),
   );
+  // An Android sheet spans the screen, under a navigation bar at its side.
+  const sideMargins = { marginLeft: insets.left, marginRight: insets.right };
   const context = useSimulationContextGetter(store)();
   const { title, sections, variables } = store.definition.getExplanation(context);
 
   return (
     <>
-      <SheetHeader title={title} />
+      <SheetHeader title={title} style={sideMargins} />
       {/* An Android sheet hands a downward drag to its own ScrollView only with nested scrolling. */}
       <ScrollView
         nestedScrollEnabled
         testID="explanation"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SHEET_PADDING }]}
+        contentContainerStyle={[
+          styles.content,
+          sideMargins,
+          { paddingBottom: insets.bottom + SHEET_PADDING },
+        ]}
       >
         <View
           style={styles.column}

@@ -25,7 +25,7 @@ export const SimulationCard = memo(function SimulationCard({
   const translate = useSimulationTranslate(type);
   const palette = usePalette();
   return (
-    <Card mode="outlined" style={[styles.card, { width }]} contentStyle={styles.fill}>
+    <Card mode="outlined" testID="surface" style={[styles.card, { width }]} contentStyle={styles.fill}>
       <Touchable
         aria-label={`${translate('title')}, ${translate('subject')}`}
         onPress={() => onOpen(type)}

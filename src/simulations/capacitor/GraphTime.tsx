@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Adjustable } from '../../components/Adjustable';
 import { AppText } from '../../components/AppText';
 import { useMinimumFontSize } from '../../components/layoutContexts';
 import { formatQuantity } from '../../i18n/formatQuantity';
@@ -11,7 +12,6 @@ import type { CursorProps } from './graphPanes';
 import { sampleGraphs } from './trace';
 import type { CapacitorProps, CapacitorStoreProps } from './types';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** In multiples of the font size. It keeps the header from wrapping and unwrapping as the text changes. */
 const MINIMUM_WIDTH = 6.5;
 
@@ -43,19 +43,16 @@ export const GraphTime = observer(function GraphTime(
         },
   );
 
-  function moveCursor({ nativeEvent }: AccessibilityActionEvent): void {
-    const getNextSeconds = nativeEvent.actionName === 'increment' ? incrementCursor : decrementCursor;
+  function moveCursor(direction: 1 | -1): void {
+    const getNextSeconds = direction === 1 ? incrementCursor : decrementCursor;
     cursor.moveTo(getNextSeconds(seconds, props));
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={translate('graph.cursor')}
-      aria-valuetext={reading ? translate('graph.cursorValue', reading) : translate('graph.cursorOff')}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={moveCursor}
+    <Adjustable
+      label={translate('graph.cursor')}
+      valueText={reading ? translate('graph.cursorValue', reading) : translate('graph.cursorOff')}
+      onAdjust={moveCursor}
       testID="graph-time"
       style={[styles.container, { minWidth: MINIMUM_WIDTH * useMinimumFontSize() }]}
     >
@@ -64,7 +61,7 @@ export const GraphTime = observer(function GraphTime(
       ) : (
         <LiveTime store={store} />
       )}
-    </View>
+    </Adjustable>
   );
 });
 

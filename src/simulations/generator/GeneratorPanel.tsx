@@ -4,7 +4,14 @@ import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import type { ColorName } from '../../types/palette';
 import { GeneratorGraph } from './GeneratorGraph';
-import { computeEmf, computeFrequency, computeMeanPower, computePeakEmf, computePower } from './model';
+import {
+  computeEmf,
+  computeFrequency,
+  computeMeanPower,
+  computeMeanTorque,
+  computePeakEmf,
+  computePower,
+} from './model';
 import type { GeneratorStrings } from './strings/en';
 import type { GeneratorProps } from './types';
 
@@ -27,6 +34,7 @@ function getReadouts({ store, translate }: GeneratorProps): Readout[] {
     createReadout('frequency', computeFrequency(parameters), 'Hz'),
     createReadout('emf', computeEmf(parameters, model.phase), 'V', 'voltage'),
     createReadout('power', computePower(parameters, model.phase), 'W'),
+    createReadout('meanTorque', computeMeanTorque(parameters), 'N·m'),
   ];
 }
 

@@ -117,7 +117,7 @@ export const en = {
         'A 100-turn coil of area 0.01 m² spins at 6 rad/s in 0.5 T and feeds 100 Ω. You double the field and halve the angular frequency. What happens to the mean torque needed to turn it?',
       answers: { doubles: 'It doubles', unchanged: 'It stays the same', halves: 'It halves' },
       reason:
-        'Bω is unchanged, so the peak stays at 3 V and the mean power at 45 mW. The same power at half the speed takes twice the torque: 15 mN·m instead of 7.5 mN·m. Open the example, then read the torque in this sheet.',
+        'Bω is unchanged, so the peak stays at 3 V and the mean power at 45 mW. The same power at half the speed takes twice the torque: 15 mN·m instead of 7.5 mN·m.',
     },
   },
   misconception: {
