@@ -1,7 +1,9 @@
 import { compareStructural } from 'mobx';
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Text } from 'react-native-svg';
 import { usePalette } from '../../theme/theme';
+import type { Size } from '../../types/geometry';
 import { estimateTextWidth } from '../estimateTextWidth';
 import type { AxisTick } from './axes';
 import { type Plot, projectX, projectY } from './plot';
@@ -26,18 +28,19 @@ function selectFittingTicks(plot: Plot): AxisTick[] {
   });
 }
 
-/** The tick labels of every pane's vertical axis, and of the shared horizontal axis. */
-export const AxisLabels = memo(function AxisLabels({
-  plots,
-}: {
+interface AxisLabelsProps {
   readonly plots: readonly Plot[];
-}): ReactElement {
+  readonly size: Size;
+}
+
+/** The tick labels of every pane's vertical axis, and of the shared horizontal axis. */
+export const AxisLabels = memo(function AxisLabels({ plots, size }: AxisLabelsProps): ReactElement {
   const lastPlot = plots[plots.length - 1];
   const { bounds, fontSize } = lastPlot;
   const textProps = { fontSize, fill: usePalette().onSurfaceVariant };
   const baselineY = bounds.y + bounds.height + LABEL_GAP + fontSize;
   return (
-    <>
+    <Svg {...size} style={StyleSheet.absoluteFill}>
       {plots.map((plot) =>
         plot.yAxis.ticks.map(({ value, label }, index) => (
           <Text
@@ -62,6 +65,6 @@ export const AxisLabels = memo(function AxisLabels({
           {label}
         </Text>
       ))}
-    </>
+    </Svg>
   );
 }, compareStructural);

@@ -42,7 +42,7 @@ interface GraphProps {
   readonly xAxis: Axis;
   /** Stacked from top to bottom over the one horizontal axis. */
   readonly panes: readonly GraphPane[];
-  /** Pass `store.isGestureActive`. While true, a light layer draws the curves in place of the chart. */
+  /** Pass `store.isGestureActive`. While true, the overlay draws the curves in place of the chart. */
   readonly isChanging: boolean;
   /** Number of intervals at which each curve is sampled. */
   readonly curveIntervalCount?: number;
@@ -120,8 +120,8 @@ export function Graph(props: GraphProps): ReactElement {
             screenYs: points.map(({ y }) => projectY(plot, y)),
           }))}
         />
+        <AxisLabels plots={plots} size={size} />
         <Svg {...size} style={StyleSheet.absoluteFill}>
-          <AxisLabels plots={plots} />
           {changingCurves.map(({ plot, color, points }, index) => (
             <Path
               key={index}
@@ -132,8 +132,6 @@ export function Graph(props: GraphProps): ReactElement {
               strokeOpacity={CURVE_OPACITY}
             />
           ))}
-        </Svg>
-        <Svg {...size} style={StyleSheet.absoluteFill}>
           {renderOverlay(plots)}
         </Svg>
         {onCursorChange && <GraphCursorArea plot={plots[0]} onCursorChange={onCursorChange} />}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { DotGrid } from '../../drawing/DotGrid';
@@ -57,19 +57,26 @@ function getAnimationState({ parameters, model, speed }: StoreProps['store']): A
   return { parameters, phase: model.phase, speed };
 }
 
-/** Call inside an `observer` component. */
-function useWindingGeometry(store: StoreProps['store'], windingName: WindingName): WindingGeometry {
+const latestWindings: Partial<Record<WindingName, { turnCount: number; geometry: WindingGeometry }>> = {};
+
+/** Four layers draw each winding, so the geometry of its latest turn count is kept. */
+function getWindingGeometry(store: StoreProps['store'], windingName: WindingName): WindingGeometry {
   const turnCount = store.parameters[`${windingName}TurnCount`];
-  return useMemo(() => createWindingGeometry(windingName, turnCount), [windingName, turnCount]);
+  let winding = latestWindings[windingName];
+  if (winding?.turnCount !== turnCount) {
+    winding = { turnCount, geometry: createWindingGeometry(windingName, turnCount) };
+    latestWindings[windingName] = winding;
+  }
+  return winding.geometry;
 }
 
 const FarWinding = observer(function FarWinding({ store, windingName }: WindingProps): ReactElement {
-  const { coil, wireWidth } = useWindingGeometry(store, windingName);
+  const { coil, wireWidth } = getWindingGeometry(store, windingName);
   return <Coil {...coil} wireWidth={wireWidth} half="far" />;
 });
 
 const NearWinding = observer(function NearWinding({ store, windingName }: WindingProps): ReactElement {
-  const { coil, wireWidth, route } = useWindingGeometry(store, windingName);
+  const { coil, wireWidth, route } = getWindingGeometry(store, windingName);
   return (
     <>
       <Wire route={route} width={3} />
@@ -89,7 +96,7 @@ const Flux = observer(function Flux({ store }: StoreProps): ReactElement {
 });
 
 const Particles = observer(function Particles({ store, windingName }: WindingProps): ReactElement {
-  const { route } = useWindingGeometry(store, windingName);
+  const { route } = getWindingGeometry(store, windingName);
   return <WireParticles routes={[route]} {...computeParticleMotion(windingName, getAnimationState(store))} />;
 });
 
@@ -104,8 +111,8 @@ const Indicators = observer(function Indicators({ store }: StoreProps): ReactEle
   const palette = usePalette();
   const state = getAnimationState(store);
   const windings = {
-    primary: useWindingGeometry(store, 'primary'),
-    secondary: useWindingGeometry(store, 'secondary'),
+    primary: getWindingGeometry(store, 'primary'),
+    secondary: getWindingGeometry(store, 'secondary'),
   };
   const currentArrowheads = WINDING_NAMES.map((name) =>
     getCurrentArrowhead(name, windings[name].coil, state.phase),
