@@ -16,7 +16,7 @@ type DragUpdate<Source extends PlacedSource> = (
   position: Point,
 ) => Arrangement<Source>;
 
-export interface LongPress {
+interface LongPress {
   readonly ringColor: ColorName;
   readonly perform: () => void;
 }

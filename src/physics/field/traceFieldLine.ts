@@ -16,7 +16,7 @@ export interface TraceSetup<Source extends Point> {
 }
 
 /** The end of a quadratic Bézier segment that starts at the previous vertex. */
-export interface LineVertex extends Point {
+interface LineVertex extends Point {
   readonly controlX: number;
   readonly controlY: number;
   /** Arc length from the seed. */

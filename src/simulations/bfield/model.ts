@@ -32,7 +32,7 @@ function convertToDipole({ x, y, angle, strength }: Magnet): Dipole {
   };
 }
 
-export interface CompassReading {
+interface CompassReading {
   /** |B| in teslas. */
   readonly fluxDensity: number;
   /** Direction of B in radians, counterclockwise from +x. A zero field has none. */
