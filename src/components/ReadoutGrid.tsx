@@ -22,6 +22,7 @@ export interface Readout extends QuantityText {
 const ReadoutTile = memo(function ReadoutTile(props: Readout & { readonly width: number }): ReactElement {
   const { name, label, number, unit, color, width } = props;
   const translate = useTranslate();
+  const isPresenting = useMinimumFontSize() > MINIMUM_FONT_SIZE;
   return (
     <PanelCard
       accessible
@@ -32,7 +33,7 @@ const ReadoutTile = memo(function ReadoutTile(props: Readout & { readonly width:
       <AppText variant="caption" color="onSurfaceVariant">
         {label}
       </AppText>
-      <AppText variant="value" color={color}>
+      <AppText variant={isPresenting ? 'display' : 'value'} color={color}>
         {unit === '°' ? number + unit : number}
         {unit !== '' && unit !== '°' && (
           <AppText variant="caption" color="onSurfaceVariant" style={styles.unit}>{` ${unit}`}</AppText>

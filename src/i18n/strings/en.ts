@@ -61,7 +61,7 @@ export const en = {
     exit: 'Leave presentation mode',
     previousPreset: 'Previous saved setup',
     nextPreset: 'Next saved setup',
-    noPresets: 'No saved setups',
+    noPresets: 'None saved',
     nextSlider: 'Show the next slider',
   },
   presets: {

@@ -4,9 +4,9 @@ import type { Size } from '../../types/geometry';
 
 export const TABLET_MINIMUM_SIDE = 600;
 const MINIMUM_PANEL_WIDTH = 320;
-const MAXIMUM_PANEL_WIDTH = 420;
-const PRESENTATION_MAXIMUM_PANEL_WIDTH = 480;
-const PANEL_WIDTH_FRACTION = 0.4;
+const PANEL_SIZE = { widthFraction: 0.4, maximumWidth: 420 };
+/** Large text needs a wider panel. */
+const PRESENTATION_PANEL_SIZE = { widthFraction: 0.5, maximumWidth: 480 };
 
 export interface ScreenLayout {
   /** True when the panel is beside the canvas, and false when it is below. */
@@ -36,10 +36,8 @@ export function computeScreenLayout({
   // An upright tablet that is presenting gives the drawing its full width.
   const isWide = isLandscape || (width >= TABLET_MINIMUM_SIDE && !isPresenting);
   if (isWide) {
-    const maximumPanelWidth = isPresenting ? PRESENTATION_MAXIMUM_PANEL_WIDTH : MAXIMUM_PANEL_WIDTH;
-    const panelWidth = Math.round(
-      clamp(width * PANEL_WIDTH_FRACTION, MINIMUM_PANEL_WIDTH, maximumPanelWidth),
-    );
+    const { widthFraction, maximumWidth } = isPresenting ? PRESENTATION_PANEL_SIZE : PANEL_SIZE;
+    const panelWidth = Math.round(clamp(width * widthFraction, MINIMUM_PANEL_WIDTH, maximumWidth));
     return {
       isWide,
       panelWidth,
