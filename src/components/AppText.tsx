@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
+import { MAXIMUM_FONT_SCALE } from '../theme/metrics';
 import { usePalette } from '../theme/theme';
 import type { ColorName } from '../types/palette';
 import { useMinimumFontSize } from './layoutContexts';
@@ -37,5 +38,11 @@ export function AppText({
     fontWeight,
     fontVariant: ['tabular-nums'],
   };
-  return <Text maxFontSizeMultiplier={2} {...textProps} style={[variantStyle, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.max(1, MAXIMUM_FONT_SCALE / enlargement)}
+      {...textProps}
+      style={[variantStyle, style]}
+    />
+  );
 }

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinQuantity, type QuantityText } from '../i18n/formatQuantity';
 import { useTranslate } from '../i18n/localizationContext';
 import { selectValue } from '../stores/selectValue';
 import { MINIMUM_FONT_SIZE, PANEL_GAP } from '../theme/metrics';
 import type { ColorName } from '../types/palette';
 import { AppText } from './AppText';
-import { useCardWidth, useMinimumFontSize } from './layoutContexts';
+import { useCardWidth, useFontScale, useMinimumFontSize } from './layoutContexts';
 import { PanelCard } from './PanelCard';
 
 const MINIMUM_TILE_WIDTH = 108;
@@ -56,10 +56,7 @@ export const ReadoutGrid = observer(function ReadoutGrid({
 }: ReadoutGridProps): ReactElement {
   const readouts = selectValue(getReadouts);
   const gridWidth = useCardWidth();
-  const textScale = Math.max(
-    useWindowDimensions().fontScale,
-    Math.sqrt(useMinimumFontSize() / MINIMUM_FONT_SIZE),
-  );
+  const textScale = Math.max(useFontScale(), Math.sqrt(useMinimumFontSize() / MINIMUM_FONT_SIZE));
   const fittingColumnCount = Math.max(
     1,
     Math.floor((gridWidth + PANEL_GAP) / (MINIMUM_TILE_WIDTH * textScale + PANEL_GAP)),

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { LARGE_FONT_SCALE, MINIMUM_FONT_SIZE } from '../theme/metrics';
+import { clamp } from '../physics/scalars';
+import { LARGE_FONT_SCALE, MAXIMUM_FONT_SCALE, MINIMUM_FONT_SIZE } from '../theme/metrics';
 
 /** The width of a card in the enclosing panel, known before layout so that SVG content renders once. */
 export const CardWidthContext = createContext(0);
@@ -19,6 +20,11 @@ export function useMinimumFontSize(): number {
   return useContext(MinimumFontSizeContext);
 }
 
+/** Returns the system's text size factor, from 1 up to the largest that the layouts hold. */
+export function useFontScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAXIMUM_FONT_SCALE);
+}
+
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return useFontScale() > LARGE_FONT_SCALE;
 }

@@ -9,5 +9,6 @@ export const TOUCH_SLOP = 8;
 export const PILL_RADIUS = TOUCH_TARGET_SIZE / 2;
 export const MINIMUM_FONT_SIZE = 11;
 export const PRESENTATION_FONT_SIZE = 20;
+export const MAXIMUM_FONT_SCALE = 2;
 /** System font scale above which side-by-side text is stacked. */
 export const LARGE_FONT_SCALE = 1.3;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/localizationContext';
-import { useMinimumFontSize } from '../layoutContexts';
+import { useFontScale, useMinimumFontSize } from '../layoutContexts';
 import { FormulaImage } from './FormulaImage';
 import { fitFormula } from './layOutFormula';
 import { parseFormula } from './parseFormula';
@@ -20,7 +20,7 @@ interface FormulaProps {
 /** A typeset formula that shrinks or wraps to fit, with a spoken label. */
 export const Formula = memo(function Formula({ source, availableWidth, testID }: FormulaProps): ReactElement {
   const translate = useTranslate();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const minimumFontSize = Math.max(WRAPPING_FONT_SIZE * fontScale, useMinimumFontSize());
   const preferredFontSize = (minimumFontSize * PREFERRED_FONT_SIZE) / WRAPPING_FONT_SIZE;
   const nodes = parseFormula(source);

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ColorName } from '../../types/palette';
-import { useMinimumFontSize } from '../layoutContexts';
+import { useFontScale, useMinimumFontSize } from '../layoutContexts';
 import { FormulaImage } from './FormulaImage';
 import { layOutLine } from './layOutFormula';
 import { parseFormula } from './parseFormula';
@@ -18,7 +18,7 @@ export const FormulaSymbol = memo(function FormulaSymbol({
   source,
   color,
 }: FormulaSymbolProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fontSize = Math.max(FONT_SIZE * fontScale, useMinimumFontSize());
   return (
     <View aria-hidden>

@@ -5,7 +5,12 @@ import { CARD_PADDING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import type { ColorName } from '../../types/palette';
 import { AppText } from '../AppText';
-import { MinimumPlotHeightContext, useCardWidth, useMinimumFontSize } from '../layoutContexts';
+import {
+  MinimumPlotHeightContext,
+  useCardWidth,
+  useIsLargeText,
+  useMinimumFontSize,
+} from '../layoutContexts';
 import { PanelCard } from '../PanelCard';
 import type { Axis } from './axes';
 import { AxisLabels } from './AxisLabels';
@@ -20,6 +25,7 @@ const PANE_GAP = 1.7;
 const BOTTOM_MARGIN = 1.9;
 /** In points: room for the live point on the right edge. */
 const RIGHT_MARGIN = 6;
+const LARGE_TEXT_FONT_SIZE = 16;
 
 /** A faint curve across the whole horizontal axis, which changes only with the parameters. */
 export interface GraphCurve {
@@ -88,7 +94,7 @@ export function Graph(props: GraphProps): ReactElement {
     onCursorChange,
   } = props;
   const palette = usePalette();
-  const fontSize = useMinimumFontSize();
+  const fontSize = Math.max(useMinimumFontSize(), useIsLargeText() ? LARGE_TEXT_FONT_SIZE : 0);
   const width = useCardWidth() - 2 * CARD_PADDING;
   const plots = layOutPlots(props, width, fontSize, useContext(MinimumPlotHeightContext));
   const [firstBounds, lastBounds] = [plots[0].bounds, plots[plots.length - 1].bounds];

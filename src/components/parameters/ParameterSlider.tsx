@@ -8,6 +8,7 @@ import { usePalette } from '../../theme/theme';
 import type { NumberParameter } from '../../types/parameters';
 import { AppText } from '../AppText';
 import { FormulaSymbol } from '../formula/FormulaSymbol';
+import { useIsLargeText } from '../layoutContexts';
 import { Touchable } from '../Touchable';
 import { formatParameter } from './formatParameter';
 import { eraseStoreTypes, type ParameterControlProps } from './parameterControl';
@@ -66,6 +67,7 @@ export function ParameterSlider<Parameters, Model>(
   const store = eraseStoreTypes(props.store);
   const parameter = store.parameterDefinitions[props.name] as NumberParameter;
   const label = useSimulationTranslate(store.type)(`parameters.${props.name}`);
+  const isLargeText = useIsLargeText();
   const controlProps = { store, name: props.name, label, parameter };
   return (
     <View style={styles.container}>
@@ -73,7 +75,7 @@ export function ParameterSlider<Parameters, Model>(
         <View style={styles.symbol}>
           <FormulaSymbol source={parameter.symbol} color={parameter.color} />
         </View>
-        <AppText variant="label" aria-hidden style={styles.label}>
+        <AppText variant="label" aria-hidden style={[styles.label, isLargeText && styles.largeLabel]}>
           {label}
         </AppText>
         <ValueButton {...controlProps} />
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
   trackRow: { flexDirection: 'row', gap: 4 },
   symbol: { minWidth: 22 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  // The value wraps to a line of its own rather than break a long word.
+  largeLabel: { flexBasis: 190 },
   valueButton: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,

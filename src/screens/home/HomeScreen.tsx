@@ -1,9 +1,10 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { type ReactElement, useCallback } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useFontScale } from '../../components/layoutContexts';
 import { useTranslate } from '../../i18n/localizationContext';
 import { useAppStores } from '../../stores/AppStores';
 import type { SimulationType } from '../../types/simulation';
@@ -23,7 +24,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   const gridWidth = frame.width - insets.left - insets.right - 2 * MARGIN;
   const getCardWidth = (columnCount: number): number =>
@@ -31,8 +32,7 @@ export function HomeScreen(): ReactElement {
   const maximumColumnCount = frame.width > frame.height ? 5 : 3;
   const columnCount =
     COLUMN_COUNTS.find(
-      (count) =>
-        count <= maximumColumnCount && getCardWidth(count) >= MINIMUM_CARD_WIDTH * Math.max(1, fontScale),
+      (count) => count <= maximumColumnCount && getCardWidth(count) >= MINIMUM_CARD_WIDTH * fontScale,
     ) ?? 1;
   const sidePadding = { paddingLeft: insets.left + MARGIN, paddingRight: insets.right + MARGIN };
 
