@@ -18,7 +18,10 @@ const ITALIC_RANGES = [
   [0x210e, 0x210e],
   [0x1d6e2, 0x1d714],
 ];
-const BOLD_ITALIC_RANGES = [[0x1d468, 0x1d49b]];
+const BOLD_ITALIC_RANGES = [
+  [0x1d468, 0x1d49b],
+  [0x1d749, 0x1d749],
+];
 
 type FontTable = typeof normal;
 type Glyph = [width: number, ascent: number, descent: number, italicCorrection: number, outline: string];

@@ -1,6 +1,8 @@
 /** Captures every scene, or those whose file name matches the regular expression in the first argument. */
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import type { Browser } from 'playwright-core';
 import { launchChromium, type PageOptions, PreviewBrowser } from '../../test/browser/PreviewBrowser';
 import { writeContactSheet } from './contactSheet';
 import type { Scene } from './scene';
@@ -60,32 +62,41 @@ async function captureGroup(
   return pathsBySheet;
 }
 
+async function writeGroupSheets(
+  browser: Browser,
+  pathsBySheet: ReadonlyMap<string, string[]>,
+): Promise<void> {
+  for (const [sheetName, imagePaths] of pathsBySheet) {
+    for (let start = 0; start < imagePaths.length; start += IMAGES_PER_SHEET) {
+      const sheetPath = path.join(
+        OUTPUT_DIRECTORY,
+        'sheets',
+        `${sheetName}-${start / IMAGES_PER_SHEET + 1}.png`,
+      );
+      await writeContactSheet(
+        browser,
+        imagePaths.slice(start, start + IMAGES_PER_SHEET),
+        PIXEL_RATIO,
+        sheetPath,
+      );
+      console.log(sheetPath);
+    }
+  }
+}
+
 async function captureAll(filter: RegExp): Promise<void> {
   mkdirSync(path.join(OUTPUT_DIRECTORY, 'sheets'), { recursive: true });
   const [previewBrowser, sheetBrowser] = [await PreviewBrowser.launch(), await launchChromium()];
-  try {
-    for (const fileName of readdirSync(SCENE_DIRECTORY)) {
-      for (const [sheetName, imagePaths] of await captureGroup(
-        previewBrowser,
-        path.basename(fileName, '.ts'),
-        filter,
-      )) {
-        for (let start = 0; start < imagePaths.length; start += IMAGES_PER_SHEET) {
-          const sheetPath = path.join(
-            OUTPUT_DIRECTORY,
-            'sheets',
-            `${sheetName}-${start / IMAGES_PER_SHEET + 1}.png`,
-          );
-          await writeContactSheet(
-            sheetBrowser,
-            imagePaths.slice(start, start + IMAGES_PER_SHEET),
-            PIXEL_RATIO,
-            sheetPath,
-          );
-          console.log(sheetPath);
-        }
-      }
+  const groupNames = readdirSync(SCENE_DIRECTORY).map((fileName) => path.basename(fileName, '.ts'));
+
+  async function captureRemainingGroups(): Promise<void> {
+    for (let name = groupNames.shift(); name !== undefined; name = groupNames.shift()) {
+      await writeGroupSheets(sheetBrowser, await captureGroup(previewBrowser, name, filter));
     }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: availableParallelism() }, captureRemainingGroups));
   } finally {
     await Promise.all([previewBrowser.close(), sheetBrowser.close()]);
   }

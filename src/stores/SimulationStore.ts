@@ -14,7 +14,7 @@ const STEP_SECONDS = 0.05;
 /** Just under 0.1 s, so that six frames at 60 Hz always complete an interval. */
 const SAMPLE_INTERVAL_SECONDS = 0.099;
 /** The longest that a due text sample waits for a frame without a slider change. */
-const MAXIMUM_SAMPLE_INTERVAL_SECONDS = 0.35;
+const MAXIMUM_SAMPLE_INTERVAL_SECONDS = 0.2;
 const MAXIMUM_UNDO_COUNT = 100;
 
 /** The running state of one open simulation, with its playback and undo history. */

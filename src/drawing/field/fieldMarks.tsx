@@ -50,7 +50,8 @@ export function FieldParticles({
   readonly path: string;
 }): ReactElement {
   const { particleGlow, particleCore } = useFieldColors(name);
-  const dotProps = { d: path, fill: 'none', strokeLinecap: 'round' } as const;
+  // Dots have no area to fill. On iOS, `fill="none"` would add an outline and a clip to every frame.
+  const dotProps = { d: path, strokeLinecap: 'round' } as const;
   return (
     <>
       <Path {...dotProps} stroke={particleGlow} strokeOpacity={0.14} strokeWidth={10 * PATH_SCALE} />

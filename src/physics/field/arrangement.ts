@@ -19,7 +19,7 @@ export interface Arrangement<Source extends PlacedSource> {
 const EDGE_MARGIN = 0.04;
 const MAXIMUM_ID_LENGTH = 40;
 const CANVAS_CENTER = { x: 0.5, y: 0.5 };
-/** A position this far from every source is as vacant as any other. */
+/** A position this far from every source counts as completely vacant. */
 const SUFFICIENT_CLEARANCE = 0.35;
 /** A 5 × 5 lattice, from the center outward. */
 const LATTICE_POSITIONS = createIndices(25)

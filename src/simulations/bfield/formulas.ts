@@ -102,7 +102,7 @@ export function createFormulas(model: MagneticModel): MagneticFormulas {
     vectorSum: tex`${B_VECTOR} = ${firstVector} + ${secondVector} + … \quad ${B} = ${fluxDensity}`,
     dipoleSum: tex`${LAWS.university} \quad ${B} = ${fluxDensity}`,
     gauss: tex`∇ ⋅ ${B_VECTOR} = 0 \quad ∮ ${B_VECTOR} ⋅ \text{d}\bold{A} = 0`,
-    torque: tex`\bold{N} = \bold{m} × ${B_VECTOR} \quad U = -\bold{m} ⋅ ${B_VECTOR}`,
+    torque: tex`\bold{τ} = \bold{m} × ${B_VECTOR} \quad U = -\bold{m} ⋅ ${B_VECTOR}`,
   };
 }
 

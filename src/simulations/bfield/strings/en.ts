@@ -74,7 +74,7 @@ export const en = {
     monopoles:
       'B has no divergence, so the net flux through every closed surface is zero, even one that encloses only a pole. The lines that enter at S continue through the magnet to N. Outside the magnets the curl vanishes too, which is why the pattern is the same as the far field of an electric dipole.',
     torque:
-      'A needle is itself a dipole m. The torque N turns it toward B, where its energy U is least, and friction damps the swing. A uniform field exerts no net force. Attraction and repulsion come from the gradient of m·B, so the force between two distant magnets falls as 1/r⁴.',
+      'A needle is itself a dipole m. The torque τ turns it toward B, where its energy U is least, and friction damps the swing. A uniform field exerts no net force. Attraction and repulsion come from the gradient of m·B, so the force between two distant magnets falls as 1/r⁴.',
   },
   examples: {
     attracting: { title: 'Attracting', description: 'N faces S, and the lines run across' },
@@ -101,7 +101,7 @@ export const en = {
     university: {
       prompt:
         'You carry a compass around a dipole, starting on its axis. At what angle θ from the axis is the needle first perpendicular to the dipole?',
-      answers: { magicAngle: 'About 55°', diagonal: '45°', equator: '90°' },
+      answers: { magicAngle: 'About 55°', diagonal: 'About 45°', equator: 'About 90°' },
       reason:
         'The component of B along m is proportional to 3 cos²θ − 1, which vanishes at θ = 54.7°. By θ = 90° the needle has already turned through 180°.',
     },

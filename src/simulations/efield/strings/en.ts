@@ -36,7 +36,7 @@ export const en = {
   },
   variables: {
     fieldStrength: { name: 'Field strength', meaning: 'Force on each coulomb at the probe' },
-    potential: { name: 'Potential', meaning: 'Energy of each coulomb at the probe' },
+    potential: { name: 'Potential', meaning: 'Potential energy of each coulomb at the probe' },
     force: { name: 'Force', meaning: 'On a +1 nC charge held at the probe' },
     charge: { name: 'Charge', meaning: 'Size of each charge, + or −' },
     distance: { name: 'Distance', meaning: 'From the probe to the nearest charge' },
@@ -73,7 +73,7 @@ export const en = {
     gauss:
       'The inverse square makes the flux through a closed surface depend only on the charge Q inside it; the value below is for a surface around all the charges. In empty space ∇·E = 0, so lines begin and end only on charges. The canvas is a plane cut through a three-dimensional field, so the count of lines in it is not a measure of flux.',
     potential:
-      'A static field has no curl, so it is the gradient of a potential. Between the charges V obeys Laplace’s equation and has no maximum or minimum. Every null point of the field is therefore a saddle, and no arrangement of fixed charges can hold another charge in stable equilibrium: this is Earnshaw’s theorem.',
+      'A static field has no curl, so it is the gradient of a potential. Away from the charges, V obeys Laplace’s equation and has no maximum or minimum. Every null point of the field is therefore a saddle, and no arrangement of fixed charges can hold another charge in stable equilibrium: this is Earnshaw’s theorem.',
   },
   examples: {
     dipole: { title: 'Dipole', description: 'Lines run from + to −' },

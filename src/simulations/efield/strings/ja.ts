@@ -42,7 +42,7 @@ export const ja: JapaneseStrings<ElectricStrings> = {
     force: { name: '静電気力', meaning: '測定点に置いた +1 nC の電荷が受ける力' },
     charge: { name: '電気量', meaning: '電荷1個がもつ電気の量の大きさ' },
     distance: { name: '距離', meaning: '測定点から、いちばん近い電荷まで' },
-    coulombConstant: { name: '比例定数', meaning: '真空中の値' },
+    coulombConstant: { name: 'クーロンの法則の比例定数', meaning: '真空中の値' },
     netCharge: { name: '全電気量', meaning: '画面上のすべての電荷の和' },
   },
   headings: {
