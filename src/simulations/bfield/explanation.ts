@@ -1,13 +1,8 @@
 import { describePosition } from '../../drawing/field/fieldActions';
 import { formatQuantity, joinQuantity } from '../../i18n/formatQuantity';
 import { findSelectedSource } from '../../physics/field/arrangement';
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import { createFormulas, formatValues, splitAngle } from './formulas';
 import { computeCompassReading } from './model';
 import type { MagneticStrings } from './strings/en';
@@ -31,82 +26,56 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
+type VariableKey = keyof MagneticStrings['variables'];
+
+const VARIABLES: Record<VariableKey, VariableDefinition<MagneticStrings>> = {
+  fluxDensity: { symbol: 'B', color: 'flux', middleSchoolNameKey: 'middleSchool.fieldName' },
+  distance: { symbol: 'r', color: 'onSurface' },
+  polarAngle: { symbol: 'θ', color: 'onSurface' },
+  moment: { symbol: 'm', color: 'onSurface' },
+  permeability: { symbol: 'μ_0', color: 'onSurface' },
+};
+
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
+  middleSchool: ['fluxDensity', 'distance'],
+  highSchool: ['fluxDensity', 'distance', 'polarAngle', 'moment', 'permeability'],
+  university: ['fluxDensity', 'distance', 'polarAngle', 'moment', 'permeability'],
+};
+
 function getSections({ model, level, translate }: MagneticContext): ExplanationSection[] {
   const formulas = createFormulas(model);
   switch (level) {
     case 'middleSchool':
       return [
         { text: translate('middleSchool.principle') },
-        {
-          heading: translate('headings.distance'),
-          text: translate('middleSchool.distance'),
-          formulas: [formulas.inverseCube],
-        },
-        {
-          heading: translate('headings.earth'),
-          text: translate('middleSchool.earth'),
-          formulas: [formulas.earthRatio],
-        },
+        createSection(translate, level, 'distance', [formulas.inverseCube]),
+        createSection(translate, level, 'earth', [formulas.earthRatio]),
       ];
     case 'highSchool':
       return [
         { text: translate('highSchool.principle'), formulas: [formulas.axis] },
-        {
-          heading: translate('headings.direction'),
-          text: translate('highSchool.direction'),
-          formulas: [formulas.nearest],
-        },
-        {
-          heading: translate('headings.superposition'),
-          text: translate('highSchool.superposition'),
-          formulas: [formulas.vectorSum],
-        },
+        createSection(translate, level, 'direction', [formulas.nearest]),
+        createSection(translate, level, 'superposition', [formulas.vectorSum]),
       ];
     case 'university':
       return [
         { text: translate('university.principle'), formulas: [formulas.dipoleSum, formulas.nearest] },
-        {
-          heading: translate('headings.monopoles'),
-          text: translate('university.monopoles'),
-          formulas: [formulas.gauss],
-        },
-        {
-          heading: translate('headings.torque'),
-          text: translate('university.torque'),
-          formulas: [formulas.torque],
-        },
+        createSection(translate, level, 'monopoles', [formulas.gauss]),
+        createSection(translate, level, 'torque', [formulas.torque]),
       ];
   }
-}
-
-function getVariables({ model, level, translate }: MagneticContext): ExplainedVariable[] {
-  const values = formatValues(model);
-  const describeVariable = (key: keyof MagneticStrings['variables'], symbol: string): ExplainedVariable => ({
-    symbol,
-    color: key === 'fluxDensity' ? 'flux' : 'onSurface',
-    name: translate(`variables.${key}.name`),
-    meaning: translate(`variables.${key}.meaning`),
-    value: values[key],
-  });
-  const field = describeVariable('fluxDensity', 'B');
-  const distance = describeVariable('distance', 'r');
-  if (level === 'middleSchool') {
-    return [{ ...field, name: translate('middleSchool.fieldName') }, distance];
-  }
-  return [
-    field,
-    distance,
-    describeVariable('polarAngle', 'θ'),
-    describeVariable('moment', 'm'),
-    describeVariable('permeability', 'μ_0'),
-  ];
 }
 
 export function getExplanation(context: MagneticContext): Explanation {
   return {
     title: context.translate('subject'),
     sections: getSections(context),
-    variables: getVariables(context),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context.model),
+    ),
   };
 }
 

@@ -1,12 +1,6 @@
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import {
-  type CapacitorValues,
   CHARGING_CURVES,
   createLiveFormulas,
   createParameterFormulas,
@@ -16,6 +10,7 @@ import {
   formatValues,
 } from './formulas';
 import { getFlowState } from './model';
+import type { CapacitorStrings } from './strings/en';
 import type { CapacitorContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -36,9 +31,9 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-type VariableKey = keyof CapacitorValues;
+type VariableKey = keyof CapacitorStrings['variables'];
 
-const SYMBOLS: Record<VariableKey, Pick<ExplainedVariable, 'symbol' | 'color'>> = {
+const VARIABLES: Record<VariableKey, VariableDefinition<CapacitorStrings>> = {
   timeConstant: { symbol: 'τ', color: 'onSurface' },
   resistance: { symbol: 'R', color: 'primary' },
   capacitance: { symbol: 'C', color: 'charge' },
@@ -76,76 +71,38 @@ function getSections(context: CapacitorContext): ExplanationSection[] {
     case 'middleSchool':
       return [
         { text: translate('middleSchool.principle'), formulas: [formulas.chargeProduct] },
-        {
-          heading: translate('headings.slowing'),
-          text: translate('middleSchool.slowing'),
-          formulas: [formulas.currentQuotient],
-        },
-        {
-          heading: translate('headings.timeConstant'),
-          text: translate('middleSchool.timeConstant'),
-          formulas: [formulas.timeConstantProduct],
-        },
-        { heading: translate('headings.discharging'), text: translate('middleSchool.discharging') },
+        createSection(translate, level, 'slowing', [formulas.currentQuotient]),
+        createSection(translate, level, 'timeConstant', [formulas.timeConstantProduct]),
+        createSection(translate, level, 'discharging'),
       ];
     case 'highSchool':
       return [
         { text: translate('highSchool.principle'), formulas: [formulas.charge, formulas.current] },
-        {
-          heading: translate('headings.timeConstant'),
-          text: translate('highSchool.timeConstant'),
-          formulas: [formulas.timeConstant],
-        },
-        {
-          heading: translate('headings.charging'),
-          text: translate('highSchool.charging'),
-          formulas: [...CHARGING_CURVES, formulas.chargedLevel],
-        },
-        {
-          heading: translate('headings.discharging'),
-          text: translate('highSchool.discharging'),
-          formulas: [...DISCHARGING_CURVES, formulas.dischargedLevel],
-        },
-        {
-          heading: translate('headings.energy'),
-          text: translate('highSchool.energy'),
-          formulas: [formulas.energy],
-        },
+        createSection(translate, level, 'timeConstant', [formulas.timeConstant]),
+        createSection(translate, level, 'charging', [...CHARGING_CURVES, formulas.chargedLevel]),
+        createSection(translate, level, 'discharging', [...DISCHARGING_CURVES, formulas.dischargedLevel]),
+        createSection(translate, level, 'energy', [formulas.energy]),
       ];
     case 'university':
       return [
         { text: translate('university.principle'), formulas: [formulas.loopEquation] },
-        {
-          heading: translate('headings.timeConstant'),
-          text: translate('university.timeConstant'),
-          formulas: [formulas.solution, formulas.timeConstant],
-        },
-        {
-          heading: translate('headings.energy'),
-          text: translate('university.energy'),
-          formulas: [formulas.energy, formulas.heat],
-        },
-        {
-          heading: translate('headings.gap'),
-          text: translate('university.gap'),
-          formulas: [DISPLACEMENT_CURRENT],
-        },
+        createSection(translate, level, 'timeConstant', [formulas.solution, formulas.timeConstant]),
+        createSection(translate, level, 'energy', [formulas.energy, formulas.heat]),
+        createSection(translate, level, 'gap', [DISPLACEMENT_CURRENT]),
       ];
   }
 }
 
 export function getExplanation(context: CapacitorContext): Explanation {
-  const { level, translate } = context;
-  const values = formatValues(context);
   return {
-    title: translate('explanationTitle'),
+    title: context.translate('explanationTitle'),
     sections: getSections(context),
-    variables: VARIABLES_BY_LEVEL[level].map((key) => ({
-      ...SYMBOLS[key],
-      name: translate(`variables.${key}.name`),
-      meaning: translate(`variables.${key}.meaning`),
-      value: values[key],
-    })),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context),
+    ),
   };
 }
 

@@ -9,7 +9,7 @@ import type { CapacitorContext } from './types';
 type ComponentValues = Record<'resistance' | 'capacitance' | 'sourceVoltage' | 'timeConstant', string>;
 type SampleValues = Record<'time' | 'charge' | 'current' | 'voltage' | 'resistorVoltage' | 'energy', string>;
 type SegmentValues = Record<'startCharge' | 'finalCharge' | 'segmentTime', string>;
-export type CapacitorValues = ComponentValues & SampleValues & SegmentValues;
+type CapacitorValues = ComponentValues & SampleValues & SegmentValues;
 
 const Q = colorize('charge', 'Q');
 const I = colorize('current', 'I');

@@ -1,12 +1,7 @@
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import { createFormulas, formatValues } from './formulas';
+import type { CircuitStrings } from './strings/en';
 import type { CircuitContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -27,76 +22,55 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
+type VariableKey = keyof CircuitStrings['variables'];
+
+const VARIABLES: Record<VariableKey, VariableDefinition<CircuitStrings>> = {
+  current: { symbol: 'I', color: 'current' },
+  voltage: { symbol: 'V', color: 'voltage' },
+  resistance: { symbol: 'R', color: 'primary' },
+  conductance: { symbol: 'G', color: 'onSurface' },
+  power: { symbol: 'P', color: 'onSurface' },
+};
+
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
+  middleSchool: ['current', 'voltage', 'resistance', 'power'],
+  highSchool: ['current', 'voltage', 'resistance', 'power'],
+  university: ['current', 'voltage', 'resistance', 'conductance', 'power'],
+};
+
 function getSections({ parameters, level, translate }: CircuitContext): ExplanationSection[] {
   const formulas = createFormulas(parameters);
   switch (level) {
     case 'middleSchool':
       return [
         { text: translate('middleSchool.principle'), formulas: [formulas.division] },
-        {
-          heading: translate('headings.power'),
-          text: translate('middleSchool.power'),
-          formulas: [formulas.power],
-        },
+        createSection(translate, level, 'power', [formulas.power]),
       ];
     case 'highSchool':
       return [
         { text: translate('highSchool.principle'), formulas: [formulas.ohm] },
-        {
-          heading: translate('headings.power'),
-          text: translate('highSchool.power'),
-          formulas: [formulas.jouleHeating],
-        },
-        {
-          heading: translate('headings.electrons'),
-          text: translate('highSchool.electrons'),
-          formulas: [formulas.electronRate],
-        },
+        createSection(translate, level, 'power', [formulas.jouleHeating]),
+        createSection(translate, level, 'electrons', [formulas.electronRate]),
       ];
     case 'university':
       return [
         { text: translate('university.principle'), formulas: [formulas.localOhm, formulas.conductance] },
-        {
-          heading: translate('headings.loop'),
-          text: translate('university.loop'),
-          formulas: [formulas.loopRule],
-        },
-        {
-          heading: translate('headings.power'),
-          text: translate('university.power'),
-          formulas: [formulas.jouleHeating],
-        },
+        createSection(translate, level, 'loop', [formulas.loopRule]),
+        createSection(translate, level, 'power', [formulas.jouleHeating]),
       ];
   }
-}
-
-function getVariables({ parameters, level, translate }: CircuitContext): ExplainedVariable[] {
-  const values = formatValues(parameters);
-  const describeVariable = (
-    key: Exclude<keyof typeof values, 'electronRate'>,
-    symbol: string,
-    color: ColorName,
-  ): ExplainedVariable => ({
-    symbol,
-    color,
-    name: translate(`variables.${key}.name`),
-    meaning: translate(`variables.${key}.meaning`),
-    value: values[key],
-  });
-  return [
-    describeVariable('current', 'I', 'current'),
-    describeVariable('voltage', 'V', 'voltage'),
-    describeVariable('resistance', 'R', 'primary'),
-    ...(level === 'university' ? [describeVariable('conductance', 'G', 'onSurface')] : []),
-    describeVariable('power', 'P', 'onSurface'),
-  ];
 }
 
 export function getExplanation(context: CircuitContext): Explanation {
   return {
     title: context.translate('subject'),
     sections: getSections(context),
-    variables: getVariables(context),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context.parameters),
+    ),
   };
 }
 

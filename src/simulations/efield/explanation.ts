@@ -1,13 +1,7 @@
 import { describePosition } from '../../drawing/field/fieldActions';
 import { findSelectedSource } from '../../physics/field/arrangement';
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import { createFormulas, formatFieldStrength, formatPotential, formatValues } from './formulas';
 import type { ElectricStrings } from './strings/en';
 import type { ElectricContext } from './types';
@@ -30,75 +24,45 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
+type VariableKey = keyof ElectricStrings['variables'];
+
+const VARIABLES: Record<VariableKey, VariableDefinition<ElectricStrings>> = {
+  fieldStrength: { symbol: 'E', color: 'positive', middleSchoolNameKey: 'middleSchool.fieldName' },
+  potential: { symbol: 'V', color: 'voltage' },
+  force: { symbol: 'F', color: 'charge' },
+  charge: { symbol: 'q', color: 'onSurface' },
+  distance: { symbol: 'r', color: 'onSurface' },
+  coulombConstant: { symbol: 'k', color: 'onSurface' },
+  netCharge: { symbol: 'Q', color: 'onSurface' },
+};
+
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
+  middleSchool: ['fieldStrength', 'force', 'charge', 'distance'],
+  highSchool: ['fieldStrength', 'potential', 'force', 'charge', 'distance', 'coulombConstant'],
+  university: ['fieldStrength', 'potential', 'charge', 'distance', 'netCharge'],
+};
+
 function getSections({ model, level, translate }: ElectricContext): ExplanationSection[] {
   const formulas = createFormulas(model);
   switch (level) {
     case 'middleSchool':
       return [
         { text: translate('middleSchool.principle'), formulas: [formulas.push] },
-        { heading: translate('headings.lines'), text: translate('middleSchool.lines') },
-        {
-          heading: translate('headings.distance'),
-          text: translate('middleSchool.distance'),
-          formulas: [formulas.inverseSquare],
-        },
+        createSection(translate, level, 'lines'),
+        createSection(translate, level, 'distance', [formulas.inverseSquare]),
       ];
     case 'highSchool':
       return [
         { text: translate('highSchool.principle'), formulas: [formulas.coulomb] },
-        {
-          heading: translate('headings.superposition'),
-          text: translate('highSchool.superposition'),
-          formulas: [formulas.superposition, formulas.force],
-        },
-        {
-          heading: translate('headings.potential'),
-          text: translate('highSchool.potential'),
-          formulas: [formulas.potential],
-        },
+        createSection(translate, level, 'superposition', [formulas.superposition, formulas.force]),
+        createSection(translate, level, 'potential', [formulas.potential]),
       ];
     case 'university':
       return [
         { text: translate('university.principle'), formulas: [formulas.vectorSum] },
-        {
-          heading: translate('headings.gauss'),
-          text: translate('university.gauss'),
-          formulas: [formulas.gauss],
-        },
-        {
-          heading: translate('headings.potential'),
-          text: translate('university.potential'),
-          formulas: [formulas.gradient],
-        },
+        createSection(translate, level, 'gauss', [formulas.gauss]),
+        createSection(translate, level, 'potential', [formulas.gradient]),
       ];
-  }
-}
-
-function getVariables({ model, level, translate }: ElectricContext): ExplainedVariable[] {
-  const values = formatValues(model);
-  const describeVariable = (
-    key: keyof ElectricStrings['variables'],
-    symbol: string,
-    color: ColorName = 'onSurface',
-  ): ExplainedVariable => ({
-    symbol,
-    color,
-    name: translate(`variables.${key}.name`),
-    meaning: translate(`variables.${key}.meaning`),
-    value: values[key],
-  });
-  const charge = describeVariable('charge', 'q');
-  const distance = describeVariable('distance', 'r');
-  const force = describeVariable('force', 'F', 'charge');
-  const field = describeVariable('fieldStrength', 'E', 'positive');
-  const potential = describeVariable('potential', 'V', 'voltage');
-  switch (level) {
-    case 'middleSchool':
-      return [{ ...field, name: translate('middleSchool.fieldName') }, force, charge, distance];
-    case 'highSchool':
-      return [field, potential, force, charge, distance, describeVariable('coulombConstant', 'k')];
-    case 'university':
-      return [field, potential, charge, distance, describeVariable('netCharge', 'Q')];
   }
 }
 
@@ -106,7 +70,12 @@ export function getExplanation(context: ElectricContext): Explanation {
   return {
     title: context.translate('subject'),
     sections: getSections(context),
-    variables: getVariables(context),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context.model),
+    ),
   };
 }
 

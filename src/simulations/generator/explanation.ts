@@ -1,7 +1,6 @@
 import { tex } from '../../components/formula/formulaSource';
 import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
-import type { StringKey } from '../../types/translation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import { createFormulas, formatValues, type VariableKey } from './formulas';
 import type { GeneratorStrings } from './strings/en';
 import type { GeneratorContext } from './types';
@@ -20,13 +19,13 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-const VARIABLE_STYLES: Record<VariableKey, { readonly symbol: string; readonly color: ColorName }> = {
+const VARIABLES: Record<VariableKey, VariableDefinition<GeneratorStrings>> = {
   emf: { symbol: 'ε', color: 'voltage' },
   peakEmf: { symbol: 'ε_0', color: 'voltage' },
   rmsEmf: { symbol: tex`V_{\text{e}}`, color: 'voltage' },
   flux: { symbol: 'Φ', color: 'flux' },
   turnCount: { symbol: 'N', color: 'primary' },
-  fluxDensity: { symbol: 'B', color: 'flux' },
+  fluxDensity: { symbol: 'B', color: 'flux', middleSchoolNameKey: 'middleSchool.fieldName' },
   area: { symbol: 'A', color: 'onSurface' },
   angularFrequency: { symbol: 'ω', color: 'primary' },
   angle: { symbol: 'ωt', color: 'onSurface' },
@@ -53,17 +52,9 @@ function getSections(context: GeneratorContext): ExplanationSection[] {
     case 'middleSchool':
       return [
         { text: translate('middleSchool.principle') },
-        {
-          heading: translate('headings.moreVoltage'),
-          text: translate('middleSchool.moreVoltage'),
-          formulas: [formulas.substitutedPeakProduct],
-        },
-        {
-          heading: translate('headings.alternation'),
-          text: translate('middleSchool.alternation'),
-          formulas: [formulas.turnRate],
-        },
-        { heading: translate('headings.energy'), text: translate('middleSchool.energy') },
+        createSection(translate, level, 'moreVoltage', [formulas.substitutedPeakProduct]),
+        createSection(translate, level, 'alternation', [formulas.turnRate]),
+        createSection(translate, level, 'energy'),
       ];
     case 'highSchool':
       return [
@@ -71,16 +62,8 @@ function getSections(context: GeneratorContext): ExplanationSection[] {
           text: translate('highSchool.principle'),
           formulas: [formulas.flux, formulas.sinusoid, formulas.peak],
         },
-        {
-          heading: translate('headings.direction'),
-          text: translate('highSchool.direction'),
-          formulas: [formulas.sideEmf],
-        },
-        {
-          heading: translate('headings.power'),
-          text: translate('highSchool.power'),
-          formulas: [formulas.power, formulas.meanPower, formulas.rms],
-        },
+        createSection(translate, level, 'direction', [formulas.sideEmf]),
+        createSection(translate, level, 'power', [formulas.power, formulas.meanPower, formulas.rms]),
       ];
     case 'university':
       return [
@@ -88,35 +71,27 @@ function getSections(context: GeneratorContext): ExplanationSection[] {
           text: translate('university.principle'),
           formulas: [formulas.flux, formulas.faraday, formulas.peak],
         },
-        {
-          heading: translate('headings.motionalEmf'),
-          text: translate('university.motionalEmf'),
-          formulas: [formulas.motionalEmf],
-        },
-        {
-          heading: translate('headings.energy'),
-          text: translate('university.energy'),
-          formulas: [formulas.torque, formulas.power, formulas.meanPower, formulas.meanTorque],
-        },
+        createSection(translate, level, 'motionalEmf', [formulas.motionalEmf]),
+        createSection(translate, level, 'energy', [
+          formulas.torque,
+          formulas.power,
+          formulas.meanPower,
+          formulas.meanTorque,
+        ]),
       ];
   }
 }
 
 export function getExplanation(context: GeneratorContext): Explanation {
-  const { level, translate } = context;
-  const values = formatValues(context);
-  // Japanese textbooks name the field differently at middle-school level.
-  const getNameKey = (key: VariableKey): StringKey<GeneratorStrings> =>
-    key === 'fluxDensity' && level === 'middleSchool' ? 'middleSchool.fieldName' : `variables.${key}.name`;
   return {
-    title: translate('subject'),
+    title: context.translate('subject'),
     sections: getSections(context),
-    variables: VARIABLES_BY_LEVEL[level].map((key) => ({
-      ...VARIABLE_STYLES[key],
-      name: translate(getNameKey(key)),
-      meaning: translate(`variables.${key}.meaning`),
-      value: values[key],
-    })),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context),
+    ),
   };
 }
 

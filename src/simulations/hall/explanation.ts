@@ -1,6 +1,5 @@
 import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
-import type { StringKey } from '../../types/translation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import {
   createFormulas,
   formatHallVoltage,
@@ -31,10 +30,10 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-const VARIABLE_STYLES: Record<VariableKey, { readonly symbol: string; readonly color: ColorName }> = {
+const VARIABLES: Record<VariableKey, VariableDefinition<HallStrings>> = {
   hallVoltage: { symbol: HALL_VOLTAGE_SYMBOL, color: 'voltage' },
   current: { symbol: 'I', color: 'current' },
-  fluxDensity: { symbol: 'B', color: 'flux' },
+  fluxDensity: { symbol: 'B', color: 'flux', middleSchoolNameKey: 'middleSchool.fieldName' },
   carrierDensity: { symbol: 'n', color: 'primary' },
   carrierCharge: { symbol: 'q', color: 'onSurface' },
   thickness: { symbol: 't', color: 'onSurface' },
@@ -61,51 +60,43 @@ const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
 
 function getSections({ parameters, level, translate }: HallContext): ExplanationSection[] {
   const formulas = createFormulas(parameters);
-  const signSection = { heading: translate('headings.sign'), text: translate(`${level}.sign`) };
-  const voltageSection = { heading: translate('headings.voltage'), text: translate(`${level}.voltage`) };
   const principle = translate(`${level}.principle`);
   switch (level) {
     case 'middleSchool':
       return [
         { text: principle },
-        { ...voltageSection, formulas: [formulas.sheetCharge, formulas.division] },
-        signSection,
+        createSection(translate, level, 'voltage', [formulas.sheetCharge, formulas.division]),
+        createSection(translate, level, 'sign'),
       ];
     case 'highSchool':
       return [
         { text: principle, formulas: [formulas.lorentzForce] },
-        {
-          heading: translate('headings.balance'),
-          text: translate('highSchool.balance'),
-          formulas: [formulas.forceBalance],
-        },
-        { ...voltageSection, formulas: [formulas.driftVelocity, formulas.substitution] },
-        signSection,
+        createSection(translate, level, 'balance', [formulas.forceBalance]),
+        createSection(translate, level, 'voltage', [formulas.driftVelocity, formulas.substitution]),
+        createSection(translate, level, 'sign'),
       ];
     case 'university':
       return [
         { text: principle, formulas: [formulas.equationOfMotion, formulas.hallField] },
-        { ...voltageSection, formulas: [formulas.hallCoefficient, formulas.coefficientSubstitution] },
-        signSection,
+        createSection(translate, level, 'voltage', [
+          formulas.hallCoefficient,
+          formulas.coefficientSubstitution,
+        ]),
+        createSection(translate, level, 'sign'),
       ];
   }
 }
 
 export function getExplanation(context: HallContext): Explanation {
-  const { parameters, level, translate } = context;
-  const values = formatValues(parameters);
-  // Japanese textbooks name the field differently at middle-school level.
-  const getNameKey = (key: VariableKey): StringKey<HallStrings> =>
-    key === 'fluxDensity' && level === 'middleSchool' ? 'middleSchool.fieldName' : `variables.${key}.name`;
   return {
-    title: translate('title'),
+    title: context.translate('title'),
     sections: getSections(context),
-    variables: VARIABLES_BY_LEVEL[level].map((key) => ({
-      ...VARIABLE_STYLES[key],
-      name: translate(getNameKey(key)),
-      meaning: translate(`variables.${key}.meaning`),
-      value: values[key],
-    })),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context.parameters),
+    ),
   };
 }
 

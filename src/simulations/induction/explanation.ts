@@ -1,22 +1,17 @@
 import { tex } from '../../components/formula/formulaSource';
 import { formatQuantity } from '../../i18n/formatQuantity';
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
 import {
   createPeakFormulas,
   createUniversityFormulas,
   formatValues,
   getFormula,
-  type ValueName,
+  type VariableKey,
 } from './formulas';
 import { predictSlowPassPeak } from './measurement';
 import { getMeasurement } from './model';
+import type { InductionStrings } from './strings/en';
 import type { InductionContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -33,28 +28,23 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-type VariableRow = readonly [name: ValueName, symbol: string, color: ColorName];
+const VARIABLES: Record<VariableKey, VariableDefinition<InductionStrings>> = {
+  emf: { symbol: 'ε', color: 'voltage' },
+  voltage: { symbol: 'V', color: 'voltage' },
+  turnVoltage: { symbol: 'V_1', color: 'flux' },
+  turnCount: { symbol: 'N', color: 'primary' },
+  flux: { symbol: 'Φ', color: 'flux' },
+  fluxRate: { symbol: tex`\frac{ΔΦ}{Δt}`, color: 'flux' },
+  position: { symbol: 'x', color: 'onSurface' },
+  velocity: { symbol: 'v', color: 'onSurface' },
+  current: { symbol: 'I', color: 'current' },
+  resistance: { symbol: 'R', color: 'onSurface' },
+};
 
-const TURN_COUNT_ROW: VariableRow = ['turnCount', 'N', 'primary'];
-const CIRCUIT_ROWS: readonly VariableRow[] = [
-  ['current', 'I', 'current'],
-  ['resistance', 'R', 'onSurface'],
-];
-const FARADAY_ROWS: readonly VariableRow[] = [['emf', 'ε', 'voltage'], TURN_COUNT_ROW, ['flux', 'Φ', 'flux']];
-const VARIABLE_ROWS: Record<ExplanationLevel, readonly VariableRow[]> = {
-  middleSchool: [
-    ['voltage', 'V', 'voltage'],
-    TURN_COUNT_ROW,
-    ['turnVoltage', 'V_1', 'flux'],
-    ...CIRCUIT_ROWS,
-  ],
-  highSchool: [...FARADAY_ROWS, ['fluxRate', tex`\frac{ΔΦ}{Δt}`, 'flux'], ...CIRCUIT_ROWS],
-  university: [
-    ...FARADAY_ROWS,
-    ['position', 'x', 'onSurface'],
-    ['velocity', 'v', 'onSurface'],
-    ...CIRCUIT_ROWS,
-  ],
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
+  middleSchool: ['voltage', 'turnCount', 'turnVoltage', 'current', 'resistance'],
+  highSchool: ['emf', 'turnCount', 'flux', 'fluxRate', 'current', 'resistance'],
+  university: ['emf', 'turnCount', 'flux', 'position', 'velocity', 'current', 'resistance'],
 };
 
 /** The sheet usually opens on a still magnet, where every present value is zero, so a peak is worked out too. */
@@ -73,47 +63,18 @@ function getLevelSections(context: InductionContext): ExplanationSection[] {
   const { level, translate } = context;
   switch (level) {
     case 'middleSchool':
-      return [
-        { heading: translate('headings.size'), text: translate('middleSchool.size') },
-        { heading: translate('headings.direction'), text: translate('middleSchool.direction') },
-      ];
+      return [createSection(translate, level, 'size'), createSection(translate, level, 'direction')];
     case 'highSchool':
-      return [
-        { heading: translate('headings.lenz'), text: translate('highSchool.lenz') },
-        { heading: translate('headings.energy'), text: translate('highSchool.energy') },
-      ];
+      return [createSection(translate, level, 'lenz'), createSection(translate, level, 'energy')];
     case 'university': {
       const formulas = createUniversityFormulas(context);
       return [
-        {
-          heading: translate('headings.pulse'),
-          text: translate('university.pulse'),
-          formulas: [formulas.flux, formulas.fluxConstants, formulas.chainRule],
-        },
-        {
-          heading: translate('headings.charge'),
-          text: translate('university.charge'),
-          formulas: [formulas.charge],
-        },
-        {
-          heading: translate('headings.frames'),
-          text: translate('university.frames'),
-          formulas: [formulas.circulation],
-        },
+        createSection(translate, level, 'pulse', [formulas.flux, formulas.fluxConstants, formulas.chainRule]),
+        createSection(translate, level, 'charge', [formulas.charge]),
+        createSection(translate, level, 'frames', [formulas.circulation]),
       ];
     }
   }
-}
-
-function getVariables(context: InductionContext): ExplainedVariable[] {
-  const values = formatValues(context);
-  return VARIABLE_ROWS[context.level].map(([name, symbol, color]) => ({
-    symbol,
-    color,
-    name: context.translate(`variables.${name}.name`),
-    meaning: context.translate(`variables.${name}.meaning`),
-    value: values[name],
-  }));
 }
 
 export function getExplanation(context: InductionContext): Explanation {
@@ -125,6 +86,6 @@ export function getExplanation(context: InductionContext): Explanation {
       getPeakSection(context),
       ...getLevelSections(context),
     ],
-    variables: getVariables(context),
+    variables: describeVariables(context, VARIABLES_BY_LEVEL[level], VARIABLES, formatValues(context)),
   };
 }

@@ -11,19 +11,10 @@ import {
 } from './faraday';
 import { computePeakEmf, type Peak } from './measurement';
 import { getEmf, getMeasurement } from './model';
+import type { InductionStrings } from './strings/en';
 import type { InductionContext } from './types';
 
-export type ValueName =
-  | 'emf'
-  | 'voltage'
-  | 'turnVoltage'
-  | 'turnCount'
-  | 'flux'
-  | 'fluxRate'
-  | 'current'
-  | 'resistance'
-  | 'position'
-  | 'velocity';
+export type VariableKey = keyof InductionStrings['variables'];
 
 const EMF = colorize('voltage', 'ε');
 const FLUX = colorize('flux', 'Φ');
@@ -37,7 +28,7 @@ const FLUX_RATE_SYMBOLS = {
   university: tex`\frac{\text{d}${FLUX}}{\text{d}t}`,
 };
 
-export function formatValues({ parameters, model }: InductionContext): Record<ValueName, string> {
+export function formatValues({ parameters, model }: InductionContext): Record<VariableKey, string> {
   const { fluxRate, velocity } = getMeasurement(model);
   const emf = getEmf({ parameters, model });
   return {

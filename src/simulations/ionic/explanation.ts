@@ -1,11 +1,11 @@
 import { formatNumber } from '../../i18n/formatQuantity';
-import type { Explanation, ExplanationLevel, Question } from '../../types/explanation';
-import type { StringKey } from '../../types/translation';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables } from '../explanationParts';
 import { computeDriftVelocity, ELECTRODE_GAP } from './electrolyte';
-import { type FormulaKey, FORMULAS } from './formulas';
-import type { IonicStrings } from './strings/en';
+import { FORMULAS } from './formulas';
+import type { IonicParameters } from './parameters';
 import type { IonicContext } from './types';
-import { type VariableKey, VARIABLES } from './variables';
+import { formatValues, type VariableKey, VARIABLES } from './variables';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -25,46 +25,6 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
     correctAnswerKey: 'conductivityDoubles',
     exampleKey: 'heatedHalfVoltage',
   },
-};
-
-interface SectionOutline {
-  readonly headingKey?: keyof IonicStrings['headings'];
-  readonly textKey: StringKey<IonicStrings>;
-  readonly formulaKeys?: readonly FormulaKey[];
-}
-
-const SECTIONS: Record<ExplanationLevel, readonly SectionOutline[]> = {
-  middleSchool: [
-    { textKey: 'middleSchool.principle' },
-    { headingKey: 'drift', textKey: 'middleSchool.drift', formulaKeys: ['fieldDivision', 'driftProduct'] },
-    {
-      headingKey: 'conductivity',
-      textKey: 'middleSchool.conductivity',
-      formulaKeys: ['conductivityProduct'],
-    },
-  ],
-  highSchool: [
-    { textKey: 'highSchool.principle', formulaKeys: ['field', 'drift'] },
-    {
-      headingKey: 'bothSpecies',
-      textKey: 'highSchool.conductivity',
-      formulaKeys: ['ionDensity', 'currentDensity', 'conductivity'],
-    },
-    { headingKey: 'temperature', textKey: 'highSchool.temperature', formulaKeys: ['mobility'] },
-  ],
-  university: [
-    { textKey: 'university.principle', formulaKeys: ['forceBalance', 'field', 'drift'] },
-    {
-      headingKey: 'bothSpecies',
-      textKey: 'university.conductivity',
-      formulaKeys: ['ionDensity', 'conductivitySum', 'currentDensity'],
-    },
-    {
-      headingKey: 'diffusion',
-      textKey: 'university.diffusion',
-      formulaKeys: ['mobility', 'einsteinRelation'],
-    },
-  ],
 };
 
 const MIDDLE_SCHOOL_VARIABLES: readonly VariableKey[] = [
@@ -98,30 +58,69 @@ const DESCRIBED_VARIABLES: readonly VariableKey[] = [
   'conductivity',
 ];
 
-export function getExplanation({ parameters, level, translate }: IonicContext): Explanation {
+/** Formats the time that an ion takes to drift from one electrode to the other. */
+function formatCrossingMinutes(parameters: IonicParameters): string {
   const crossingSeconds = ELECTRODE_GAP / computeDriftVelocity(parameters);
-  const crossingMinutes = formatNumber(crossingSeconds / SECONDS_PER_MINUTE, { significantDigits: 2 });
-  // Japanese textbooks name the field differently at middle-school level.
-  const getNameKey = (key: VariableKey): StringKey<IonicStrings> =>
-    key === 'field' && level === 'middleSchool' ? 'middleSchool.fieldName' : `variables.${key}.name`;
+  return formatNumber(crossingSeconds / SECONDS_PER_MINUTE, { significantDigits: 2 });
+}
+
+function getSections({ parameters, level, translate }: IonicContext): ExplanationSection[] {
+  switch (level) {
+    case 'middleSchool':
+      return [
+        { text: translate('middleSchool.principle') },
+        {
+          heading: translate('headings.drift'),
+          text: translate('middleSchool.drift', { crossingMinutes: formatCrossingMinutes(parameters) }),
+          formulas: [FORMULAS.fieldDivision(parameters), FORMULAS.driftProduct(parameters)],
+        },
+        createSection(translate, level, 'conductivity', [FORMULAS.conductivityProduct(parameters)]),
+      ];
+    case 'highSchool':
+      return [
+        {
+          text: translate('highSchool.principle'),
+          formulas: [FORMULAS.field(parameters), FORMULAS.drift(parameters)],
+        },
+        createSection(translate, level, 'bothSpecies', [
+          FORMULAS.ionDensity(parameters),
+          FORMULAS.currentDensity(parameters),
+          FORMULAS.conductivity(parameters),
+        ]),
+        createSection(translate, level, 'temperature', [FORMULAS.mobility(parameters)]),
+      ];
+    case 'university':
+      return [
+        {
+          text: translate('university.principle'),
+          formulas: [
+            FORMULAS.forceBalance(parameters),
+            FORMULAS.field(parameters),
+            FORMULAS.drift(parameters),
+          ],
+        },
+        createSection(translate, level, 'bothSpecies', [
+          FORMULAS.ionDensity(parameters),
+          FORMULAS.conductivitySum(parameters),
+          FORMULAS.currentDensity(parameters),
+        ]),
+        createSection(translate, level, 'diffusion', [
+          FORMULAS.mobility(parameters),
+          FORMULAS.einsteinRelation(parameters),
+        ]),
+      ];
+  }
+}
+
+export function getExplanation(context: IonicContext): Explanation {
+  const keys = VARIABLES_BY_LEVEL[context.level];
   return {
-    title: translate('subject'),
-    sections: SECTIONS[level].map(({ headingKey, textKey, formulaKeys }) => ({
-      heading: headingKey && translate(`headings.${headingKey}`),
-      text: translate(textKey, { crossingMinutes }),
-      formulas: formulaKeys?.map((key) => FORMULAS[key](parameters)),
-    })),
-    variables: VARIABLES_BY_LEVEL[level].map((key) => ({
-      symbol: VARIABLES[key].symbol,
-      color: VARIABLES[key].color,
-      name: translate(getNameKey(key)),
-      meaning: translate(`variables.${key}.meaning`),
-      value: VARIABLES[key].formatValue(parameters),
-    })),
+    title: context.translate('subject'),
+    sections: getSections(context),
+    variables: describeVariables(context, keys, VARIABLES, formatValues(context.parameters, keys)),
   };
 }
 
 export function describeState({ parameters, translate }: IonicContext): string {
-  const entries = DESCRIBED_VARIABLES.map((key) => [key, VARIABLES[key].formatValue(parameters)] as const);
-  return translate('description', Object.fromEntries(entries));
+  return translate('description', formatValues(parameters, DESCRIBED_VARIABLES));
 }

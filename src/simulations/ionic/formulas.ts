@@ -5,7 +5,7 @@ import type { IonicParameters } from './parameters';
 import type { IonicContext } from './types';
 import { type VariableKey, VARIABLES } from './variables';
 
-export type FormulaKey =
+type FormulaKey =
   | 'fieldDivision'
   | 'driftProduct'
   | 'conductivityProduct'

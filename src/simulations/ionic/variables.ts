@@ -2,7 +2,7 @@ import { tex } from '../../components/formula/formulaSource';
 import { formatParameter } from '../../components/parameters/formatParameter';
 import { formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { AVOGADRO_CONSTANT, BOLTZMANN_CONSTANT, ELEMENTARY_CHARGE } from '../../physics/constants';
-import type { ColorName } from '../../types/palette';
+import type { VariableDefinition } from '../explanationParts';
 import {
   computeConductivity,
   computeCurrentDensity,
@@ -18,10 +18,7 @@ import type { IonicStrings } from './strings/en';
 
 export type VariableKey = keyof IonicStrings['variables'];
 
-interface Variable {
-  /** Formula source of the symbol. */
-  readonly symbol: string;
-  readonly color: ColorName;
+interface Variable extends VariableDefinition<IonicStrings> {
   /** A function, so that the 10 Hz text formats only the values that it shows. */
   readonly formatValue: (parameters: IonicParameters) => string;
 }
@@ -50,6 +47,7 @@ export const VARIABLES: Record<VariableKey, Variable> = {
   field: {
     symbol: 'E',
     color: 'positive',
+    middleSchoolNameKey: 'middleSchool.fieldName',
     formatValue: (parameters) => formatQuantity(computeElectricField(parameters), 'V/m'),
   },
   mobility: {
@@ -83,3 +81,11 @@ export const VARIABLES: Record<VariableKey, Variable> = {
     formatValue: (parameters) => formatScientific(computeDiffusionCoefficient(parameters), 'm²/s'),
   },
 };
+
+export function formatValues<Key extends VariableKey>(
+  parameters: IonicParameters,
+  keys: readonly Key[],
+): Record<Key, string> {
+  const entries = keys.map((key) => [key, VARIABLES[key].formatValue(parameters)]);
+  return Object.fromEntries(entries) as Record<Key, string>;
+}

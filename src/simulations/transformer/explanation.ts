@@ -1,6 +1,6 @@
-import type { ExplainedVariable, Explanation, ExplanationLevel, Question } from '../../types/explanation';
-import type { StringKey } from '../../types/translation';
-import { createFormulas, formatValues, type FormulaName, type VariableName } from './formulas';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { createSection, describeVariables, type VariableDefinition } from '../explanationParts';
+import { createFormulas, formatValues, type VariableKey } from './formulas';
 import { classifyTransformer } from './model';
 import type { TransformerStrings } from './strings/en';
 import type { TransformerContext } from './types';
@@ -23,68 +23,58 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-interface SectionOutline {
-  readonly heading?: keyof TransformerStrings['headings'];
-  readonly textKey: StringKey<TransformerStrings>;
-  readonly formulaNames?: readonly FormulaName[];
-}
-
-const OUTLINES: Record<ExplanationLevel, readonly SectionOutline[]> = {
-  middleSchool: [
-    { textKey: 'middleSchool.principle' },
-    { heading: 'turns', textKey: 'middleSchool.turns', formulaNames: ['secondaryVoltage'] },
-    { heading: 'energy', textKey: 'middleSchool.energy', formulaNames: ['inputPower', 'outputPower'] },
-    { heading: 'picture', textKey: 'middleSchool.picture' },
-  ],
-  highSchool: [
-    { textKey: 'highSchool.principle', formulaNames: ['inducedEmf', 'voltageRatio'] },
-    { heading: 'power', textKey: 'highSchool.power', formulaNames: ['powerBalance', 'currentRatio'] },
-    { heading: 'lenz', textKey: 'highSchool.lenz' },
-    { heading: 'rms', textKey: 'highSchool.rms', formulaNames: ['peakVoltage'] },
-  ],
-  university: [
-    { textKey: 'university.principle', formulaNames: ['terminalVoltage', 'voltageRatio'] },
-    { heading: 'flux', textKey: 'university.flux', formulaNames: ['waveforms', 'peakFlux'] },
-    {
-      heading: 'ampereTurns',
-      textKey: 'university.ampereTurns',
-      formulaNames: ['ampereLaw', 'currentRatio'],
-    },
-    { heading: 'power', textKey: 'university.power', formulaNames: ['powerBalance', 'reflectedResistance'] },
-  ],
+const VARIABLES: Record<VariableKey, VariableDefinition<TransformerStrings>> = {
+  primaryVoltage: { symbol: 'V_1', color: 'voltage' },
+  secondaryVoltage: { symbol: 'V_2', color: 'voltage' },
+  primaryTurnCount: { symbol: 'N_1', color: 'primary' },
+  secondaryTurnCount: { symbol: 'N_2', color: 'primary' },
+  primaryCurrent: { symbol: 'I_1', color: 'current' },
+  secondaryCurrent: { symbol: 'I_2', color: 'current' },
+  primaryPower: { symbol: 'P_1', color: 'onSurface' },
+  secondaryPower: { symbol: 'P_2', color: 'onSurface' },
+  loadResistance: { symbol: 'R', color: 'primary' },
+  frequency: { symbol: 'f', color: 'primary' },
+  peakFlux: { symbol: 'Φ_0', color: 'flux' },
 };
 
-const VARIABLES: readonly (Pick<ExplainedVariable, 'symbol' | 'color'> & { readonly key: VariableName })[] = [
-  { key: 'primaryVoltage', symbol: 'V_1', color: 'voltage' },
-  { key: 'secondaryVoltage', symbol: 'V_2', color: 'voltage' },
-  { key: 'primaryTurnCount', symbol: 'N_1', color: 'primary' },
-  { key: 'secondaryTurnCount', symbol: 'N_2', color: 'primary' },
-  { key: 'primaryCurrent', symbol: 'I_1', color: 'current' },
-  { key: 'secondaryCurrent', symbol: 'I_2', color: 'current' },
-  { key: 'primaryPower', symbol: 'P_1', color: 'onSurface' },
-  { key: 'secondaryPower', symbol: 'P_2', color: 'onSurface' },
-  { key: 'loadResistance', symbol: 'R', color: 'primary' },
-  { key: 'frequency', symbol: 'f', color: 'primary' },
-  { key: 'peakFlux', symbol: 'Φ_0', color: 'flux' },
-];
+/** Every level lists all variables. */
+const VARIABLE_KEYS = Object.keys(VARIABLES) as VariableKey[];
 
-export function getExplanation({ parameters, level, translate }: TransformerContext): Explanation {
+function getSections({ parameters, level, translate }: TransformerContext): ExplanationSection[] {
   const formulas = createFormulas(parameters);
-  const values = formatValues(parameters);
+  switch (level) {
+    case 'middleSchool':
+      return [
+        { text: translate('middleSchool.principle') },
+        createSection(translate, level, 'turns', [formulas.secondaryVoltage]),
+        createSection(translate, level, 'energy', [formulas.inputPower, formulas.outputPower]),
+        createSection(translate, level, 'picture'),
+      ];
+    case 'highSchool':
+      return [
+        { text: translate('highSchool.principle'), formulas: [formulas.inducedEmf, formulas.voltageRatio] },
+        createSection(translate, level, 'power', [formulas.powerBalance, formulas.currentRatio]),
+        createSection(translate, level, 'lenz'),
+        createSection(translate, level, 'rms', [formulas.peakVoltage]),
+      ];
+    case 'university':
+      return [
+        {
+          text: translate('university.principle'),
+          formulas: [formulas.terminalVoltage, formulas.voltageRatio],
+        },
+        createSection(translate, level, 'flux', [formulas.waveforms, formulas.peakFlux]),
+        createSection(translate, level, 'ampereTurns', [formulas.ampereLaw, formulas.currentRatio]),
+        createSection(translate, level, 'power', [formulas.powerBalance, formulas.reflectedResistance]),
+      ];
+  }
+}
+
+export function getExplanation(context: TransformerContext): Explanation {
   return {
-    title: translate('subject'),
-    sections: OUTLINES[level].map(({ heading, textKey, formulaNames }) => ({
-      heading: heading && translate(`headings.${heading}`),
-      text: translate(textKey),
-      formulas: formulaNames?.map((name) => formulas[name]),
-    })),
-    variables: VARIABLES.map(({ key, symbol, color }) => ({
-      symbol,
-      color,
-      name: translate(`variables.${key}.name`),
-      meaning: translate(`variables.${key}.meaning`),
-      value: values[key],
-    })),
+    title: context.translate('subject'),
+    sections: getSections(context),
+    variables: describeVariables(context, VARIABLE_KEYS, VARIABLES, formatValues(context.parameters)),
   };
 }
 

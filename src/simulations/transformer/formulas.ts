@@ -12,8 +12,8 @@ import type { TransformerParameters } from './parameters';
 import type { TransformerStrings } from './strings/en';
 import type { TransformerContext } from './types';
 
-export type VariableName = keyof TransformerStrings['variables'];
-export type FormulaName =
+export type VariableKey = keyof TransformerStrings['variables'];
+type FormulaKey =
   | 'summary'
   | 'secondaryVoltage'
   | 'inputPower'
@@ -39,7 +39,7 @@ const [EMF1, EMF2] = ['ε_1', 'ε_2'].map((symbol) => colorize('voltage', symbol
 const MEAN_FLUX_RATE = tex`\frac{Δ${FLUX}}{Δt}`;
 const FLUX_RATE = tex`\frac{\text{d}${FLUX}}{\text{d}t}`;
 
-export function formatValues(parameters: TransformerParameters): Record<VariableName, string> {
+export function formatValues(parameters: TransformerParameters): Record<VariableKey, string> {
   const { primary, secondary } = computeWindings(parameters);
   return {
     primaryVoltage: formatQuantity(primary.voltage, 'V'),
@@ -56,7 +56,7 @@ export function formatValues(parameters: TransformerParameters): Record<Variable
   };
 }
 
-export function createFormulas(parameters: TransformerParameters): Record<FormulaName, string> {
+export function createFormulas(parameters: TransformerParameters): Record<FormulaKey, string> {
   const values = formatValues(parameters);
   const v1 = typesetValue(values.primaryVoltage, 'voltage');
   const v2 = typesetValue(values.secondaryVoltage, 'voltage');
@@ -89,7 +89,7 @@ export function createFormulas(parameters: TransformerParameters): Record<Formul
   };
 }
 
-const FORMULA_BY_LEVEL: Record<ExplanationLevel, FormulaName> = {
+const FORMULA_BY_LEVEL: Record<ExplanationLevel, FormulaKey> = {
   middleSchool: 'secondaryVoltage',
   highSchool: 'summary',
   university: 'summary',

@@ -1,12 +1,7 @@
-import type {
-  ExplainedVariable,
-  Explanation,
-  ExplanationLevel,
-  ExplanationSection,
-  Question,
-} from '../../types/explanation';
-import type { ColorName } from '../../types/palette';
-import { createLiveFormulas, formatValues, LAWS, type WaveQuantity } from './formulas';
+import type { Explanation, ExplanationLevel, ExplanationSection, Question } from '../../types/explanation';
+import { describeVariables, type VariableDefinition } from '../explanationParts';
+import { createLiveFormulas, formatValues, LAWS, type VariableKey } from './formulas';
+import type { WaveStrings } from './strings/en';
 import type { WaveContext } from './types';
 
 export const QUESTIONS: Record<ExplanationLevel, Question> = {
@@ -27,7 +22,7 @@ export const QUESTIONS: Record<ExplanationLevel, Question> = {
   },
 };
 
-const SYMBOLS: Record<WaveQuantity, { readonly symbol: string; readonly color: ColorName }> = {
+const VARIABLES: Record<VariableKey, VariableDefinition<WaveStrings>> = {
   speed: { symbol: 'v', color: 'onSurface' },
   wavelength: { symbol: 'λ', color: 'primary' },
   frequency: { symbol: 'f', color: 'primary' },
@@ -39,7 +34,7 @@ const SYMBOLS: Record<WaveQuantity, { readonly symbol: string; readonly color: C
   angularFrequency: { symbol: 'ω', color: 'onSurface' },
 };
 
-const QUANTITIES_BY_LEVEL: Record<ExplanationLevel, readonly WaveQuantity[]> = {
+const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
   middleSchool: ['speed', 'wavelength', 'frequency', 'amplitude', 'intensity', 'lightSpeed'],
   highSchool: ['speed', 'wavelength', 'frequency', 'period', 'amplitude', 'intensity', 'lightSpeed'],
   university: [
@@ -57,7 +52,10 @@ const QUANTITIES_BY_LEVEL: Record<ExplanationLevel, readonly WaveQuantity[]> = {
 function getSections(context: WaveContext): ExplanationSection[] {
   const { level, translate } = context;
   const live = createLiveFormulas(context);
-  const createSection = (topic: 'maxwell' | 'light' | 'energy', formulas?: string[]): ExplanationSection => ({
+  const createTopicSection = (
+    topic: 'maxwell' | 'light' | 'energy',
+    formulas?: string[],
+  ): ExplanationSection => ({
     heading: translate(`${level}.${topic}.heading`),
     text: translate(`${level}.${topic}.text`),
     formulas,
@@ -67,16 +65,16 @@ function getSections(context: WaveContext): ExplanationSection[] {
     case 'middleSchool':
       return [
         { text, formulas: [live.speedProduct] },
-        createSection('maxwell'),
-        createSection('light', [LAWS.lightSpeedProduct]),
-        createSection('energy', [live.intensityProduct]),
+        createTopicSection('maxwell'),
+        createTopicSection('light', [LAWS.lightSpeedProduct]),
+        createTopicSection('energy', [live.intensityProduct]),
       ];
     case 'highSchool':
       return [
         { text, formulas: [live.speed, live.period] },
-        createSection('maxwell', [LAWS.lightSpeed]),
-        createSection('light', [LAWS.vacuumDispersion, live.radioFrequency]),
-        createSection('energy', [LAWS.poyntingMagnitude, live.intensity]),
+        createTopicSection('maxwell', [LAWS.lightSpeed]),
+        createTopicSection('light', [LAWS.vacuumDispersion, live.radioFrequency]),
+        createTopicSection('energy', [LAWS.poyntingMagnitude, live.intensity]),
       ];
     case 'university':
       return [
@@ -90,28 +88,23 @@ function getSections(context: WaveContext): ExplanationSection[] {
             live.phaseVelocity,
           ],
         },
-        createSection('maxwell', [LAWS.gaussLaws, LAWS.faradayLaw, LAWS.ampereMaxwellLaw]),
-        createSection('light', [LAWS.waveEquation, LAWS.lightSpeed, LAWS.vacuumDispersion]),
-        createSection('energy', [LAWS.poyntingVector, LAWS.meanPoyntingVector, live.intensity]),
+        createTopicSection('maxwell', [LAWS.gaussLaws, LAWS.faradayLaw, LAWS.ampereMaxwellLaw]),
+        createTopicSection('light', [LAWS.waveEquation, LAWS.lightSpeed, LAWS.vacuumDispersion]),
+        createTopicSection('energy', [LAWS.poyntingVector, LAWS.meanPoyntingVector, live.intensity]),
       ];
   }
-}
-
-function getVariables(context: WaveContext): ExplainedVariable[] {
-  const values = formatValues(context);
-  return QUANTITIES_BY_LEVEL[context.level].map((quantity) => ({
-    ...SYMBOLS[quantity],
-    name: context.translate(`variables.${quantity}.name`),
-    meaning: context.translate(`variables.${quantity}.meaning`),
-    value: values[quantity],
-  }));
 }
 
 export function getExplanation(context: WaveContext): Explanation {
   return {
     title: context.translate('title'),
     sections: getSections(context),
-    variables: getVariables(context),
+    variables: describeVariables(
+      context,
+      VARIABLES_BY_LEVEL[context.level],
+      VARIABLES,
+      formatValues(context),
+    ),
   };
 }
 

@@ -4,20 +4,12 @@ import { FULL_TURN, SPEED_OF_LIGHT } from '../../physics/constants';
 import type { ExplanationLevel } from '../../types/explanation';
 import { computeIntensity, computePeriod, computeWaveSpeed } from './model';
 import type { WaveParameters } from './parameters';
+import type { WaveStrings } from './strings/en';
 import type { WaveContext } from './types';
 
-export type WaveQuantity =
-  | 'speed'
-  | 'wavelength'
-  | 'frequency'
-  | 'amplitude'
-  | 'period'
-  | 'intensity'
-  | 'lightSpeed'
-  | 'wavenumber'
-  | 'angularFrequency';
+export type VariableKey = keyof WaveStrings['variables'];
 
-export type LiveFormulaName =
+export type LiveFormulaKey =
   | 'speedProduct'
   | 'speed'
   | 'phaseVelocity'
@@ -57,7 +49,7 @@ export function getSpeedSymbol({ isVacuum }: WaveParameters): string {
   return isVacuum ? 'c' : 'v';
 }
 
-export function formatValues({ parameters, translate }: WaveContext): Record<WaveQuantity, string> {
+export function formatValues({ parameters, translate }: WaveContext): Record<VariableKey, string> {
   const { wavelength, frequency, amplitude } = parameters;
   return {
     speed: `${formatNumber(computeWaveSpeed(parameters))} ${translate('units.speed')}`,
@@ -72,7 +64,7 @@ export function formatValues({ parameters, translate }: WaveContext): Record<Wav
   };
 }
 
-export function createLiveFormulas(context: WaveContext): Record<LiveFormulaName, string> {
+export function createLiveFormulas(context: WaveContext): Record<LiveFormulaKey, string> {
   const values = formatValues(context);
   const speedSymbol = getSpeedSymbol(context.parameters);
   const product = `${typesetValue(values.wavelength, 'primary')} × ${typesetValue(values.frequency, 'primary')}`;
@@ -95,7 +87,7 @@ export function createLiveFormulas(context: WaveContext): Record<LiveFormulaName
   };
 }
 
-const FORMULA_BY_LEVEL: Record<ExplanationLevel, LiveFormulaName> = {
+const FORMULA_BY_LEVEL: Record<ExplanationLevel, LiveFormulaKey> = {
   middleSchool: 'speedProduct',
   highSchool: 'speed',
   university: 'phaseVelocity',

@@ -61,7 +61,7 @@ export const en = {
   highSchool: {
     principle:
       'The electrodes set up a uniform field E from the anode to the cathode. It pulls each cation along the field with a force qE, and each anion the opposite way. The water’s drag grows with speed until it balances that force, just as air does for a raindrop. So an ion does not keep accelerating: it settles at a drift velocity proportional to E. The constant of proportionality is the mobility μ.',
-    conductivity:
+    bothSpecies:
       'Multiply the concentration by Avogadro’s constant to count the ions of each kind. Their number, times their charge, times their speed, is the current through each square meter. Negative charge moving left is a current to the right, so the anions’ share adds to the cations’. The total is proportional to E. This is Ohm’s law for a solution, and the conductivity σ does not depend on the voltage.',
     temperature:
       'Warm water is less viscous, so the same force moves an ion faster: each kelvin adds about 2% of the mobility at 298 K. A metal does the opposite, because its atoms vibrate more when hot and scatter the electrons more often.',
@@ -69,7 +69,7 @@ export const en = {
   university: {
     principle:
       'An ion in water is overdamped: its momentum relaxes in less than a picosecond, so its mean velocity follows the force, with no visible inertia. Treat the ion and its hydration shell as a sphere of radius a in a fluid of viscosity η. Balancing the electric force against Stokes drag gives the mobility. Li⁺ is slower than K⁺ because the smaller ion binds the larger shell.',
-    conductivity:
+    bothSpecies:
       'Each species i adds its charge density times its velocity to J. Both factors change sign with the charge, so every term of σ is positive. Avogadro’s constant converts concentration to number density. The bulk stays neutral, since any excess charge is screened within a Debye length, about 1 nm at 0.1 mol/L. The potential therefore obeys Laplace’s equation, and the field between the electrodes is uniform.',
     diffusion:
       'The mobility rises with temperature mainly because η falls; the model uses a linear fit, with T in kelvins. The collisions that cause the drag also drive Brownian motion, so the Einstein relation ties the diffusion coefficient D to μ through Boltzmann’s constant. Over a time t, displacement by diffusion grows as √t and displacement by drift as t, so random motion dominates over short times and drift over long ones.',
