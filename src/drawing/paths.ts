@@ -1,3 +1,4 @@
+import { measureAngle, offsetAlongAngle } from '../physics/vectors';
 import type { Point } from '../types/geometry';
 
 /** Rounds to a tenth of a unit for path text. A non-finite coordinate would throw in the native path parser. */
@@ -18,6 +19,12 @@ export function createDotPath(center: Point): string {
   return `M${formatPoint(center)}h.1`;
 }
 
+/** Returns a subpath for a circle that starts at its top, so that circles of any size share one node. */
+export function createCirclePath({ x, y }: Point, radius: number): string {
+  const halfCircle = `a${radius} ${radius} 0 0 0 0 `;
+  return `M${formatPoint({ x, y: y - radius })}${halfCircle}${2 * radius}${halfCircle}${-2 * radius}`;
+}
+
 /** Returns a subpath for a stroked plus or minus sign. */
 export function createSignPath({ x, y }: Point, sign: 1 | -1, armLength: number): string {
   const length = roundCoordinate(2 * armLength);
@@ -35,12 +42,17 @@ export function createArrowheadPath(tip: Point, angle: number, length: number): 
   return `${createPolylinePath([tip, getVertex(1, 0.45), getVertex(0.78, 0), getVertex(1, -0.45)])}Z`;
 }
 
+/** As `createArrowheadPath`, with the midpoint of its length at `center`. */
+export function createCenteredArrowheadPath(center: Point, angle: number, length: number): string {
+  return createArrowheadPath(offsetAlongAngle(center, angle, length / 2), angle, length);
+}
+
 /** Returns a subpath for an arrow that is both stroked and filled, or nothing if it is too short to see. */
 export function createArrowPath(start: Point, end: Point, headLength: number): string {
   const length = Math.hypot(end.x - start.x, end.y - start.y);
   if (length < 1) {
     return '';
   }
-  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  const angle = measureAngle(start, end);
   return createPolylinePath([start, end]) + createArrowheadPath(end, angle, Math.min(headLength, length));
 }

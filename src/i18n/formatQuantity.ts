@@ -3,6 +3,9 @@ const PREFIXES = ['f', 'p', 'n', 'µ', 'm', '', 'k', 'M', 'G', 'T'];
 const SMALLEST_PREFIX_EXPONENT = -15;
 const LARGEST_PREFIX_EXPONENT = 12;
 
+/** Shown in place of a quantity that has no value. */
+export const ABSENT_VALUE = '—';
+
 /** Superscript forms of the digits 0 to 9, followed by the minus sign. */
 export const SUPERSCRIPT_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁻';
 const BASELINE_CHARACTERS = '0123456789-';

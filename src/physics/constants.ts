@@ -12,3 +12,5 @@ export const COULOMB_CONSTANT = 8.9875517862e9;
 export const VACUUM_PERMEABILITY = 1.25663706127e-6;
 /** rad */
 export const FULL_TURN = 2 * Math.PI;
+/** rad */
+export const QUARTER_TURN = FULL_TURN / 4;

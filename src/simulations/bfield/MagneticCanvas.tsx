@@ -14,7 +14,7 @@ import { type Dipole, DIPOLE_LAW } from '../../physics/field/dipoleLaw';
 import { usePalette } from '../../theme/theme';
 import { createTouchRules } from './actions';
 import { Compass } from './Compass';
-import { HANDLE_DISTANCE, locateHandle, MAGNET_SIZE } from './magnetGeometry';
+import { HANDLE_DISTANCE, locateHandle, MAGNET_SIZE } from './geometry';
 import type { Magnet } from './model';
 import { NeedleGrid } from './NeedleGrid';
 import type { MagneticProps } from './types';

@@ -1,7 +1,7 @@
 import { createTouchFixture, expectPosition } from '../../../test/support/fieldFixtures';
 import { bfield } from '.';
 import { createTouchRules } from './actions';
-import { locateHandle } from './magnetGeometry';
+import { locateHandle } from './geometry';
 
 const CENTER = { x: 0.5, y: 0.5 };
 const HANDLE = { x: 0.66, y: 0.5 };

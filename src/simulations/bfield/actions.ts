@@ -7,9 +7,10 @@ import {
 import type { CanvasHandle, TouchRules } from '../../drawing/field/FieldTouchController';
 import { findSelectedSource, removeSource, updateSource } from '../../physics/field/arrangement';
 import { measureDistance } from '../../physics/field/points';
+import { measureAngle } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { CanvasAction } from '../../types/simulation';
-import { isTouchingMagnet, locateHandle } from './magnetGeometry';
+import { isTouchingMagnet, locateHandle } from './geometry';
 import { type Magnet, MAXIMUM_MAGNET_COUNT, orientMagnet, reverseMagnet } from './model';
 import type { MagneticProps } from './types';
 
@@ -45,11 +46,10 @@ function findRotationHandle(
   if (!magnet || measureDistance(locateHandle(magnet), start) > touchRadius) {
     return undefined;
   }
-  const getBearing = ({ x, y }: Point): number => Math.atan2(y - magnet.y, x - magnet.x);
   return {
     onTap: () => rotateMagnet(props, magnet.id, ROTATION_STEP),
     updateDrag: (model, position) => {
-      const angle = snapAngle(magnet.angle + getBearing(position) - getBearing(start));
+      const angle = snapAngle(magnet.angle + measureAngle(magnet, position) - measureAngle(magnet, start));
       return updateSource(model, magnet.id, (source) => orientMagnet(source, angle));
     },
   };

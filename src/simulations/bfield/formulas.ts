@@ -1,5 +1,6 @@
 import { colorize, tex, typesetValue } from '../../components/formula/formulaSource';
 import {
+  ABSENT_VALUE,
   formatNumber,
   formatQuantity,
   formatScientific,
@@ -11,6 +12,7 @@ import { findSourceNearestProbe } from '../../physics/field/arrangement';
 import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
 import { measureDistance } from '../../physics/field/points';
 import { wrapToPeriod } from '../../physics/scalars';
+import { measureAngle } from '../../physics/vectors';
 import type { ExplanationLevel } from '../../types/explanation';
 import { CANVAS_WIDTH, computeCompassReading, type MagneticModel } from './model';
 import type { MagneticContext } from './types';
@@ -36,7 +38,6 @@ interface NearestMagnet {
 const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
 /** A typical strength of the Earth's field, in teslas. */
 const EARTH_FLUX_DENSITY = 50e-6;
-const ABSENT_VALUE = '—';
 
 const B = colorize('flux', 'B');
 const B_VECTOR = colorize('flux', tex`\bold{B}`);
@@ -63,7 +64,7 @@ function measureNearestMagnet(model: MagneticModel): NearestMagnet | undefined {
   if (!magnet || distance < CLAMPED_DISTANCE) {
     return undefined;
   }
-  const bearing = Math.atan2(probePosition.y - magnet.y, probePosition.x - magnet.x);
+  const bearing = measureAngle(magnet, probePosition);
   return {
     distance,
     polarAngle: Math.acos(Math.cos(bearing - magnet.angle)),

@@ -10,9 +10,9 @@ import { Glow } from '../../drawing/symbols/Glow';
 import { useViewport } from '../../drawing/viewport';
 import { WireParticles } from '../../drawing/WireParticles';
 import { computeLogarithmicFraction } from '../../physics/scalars';
-import { selectValue } from '../../stores/selectValue';
+import { selectFraction, selectValue } from '../../stores/selectValue';
 import { toggleChargingMode } from './actions';
-import { ComponentLabels, CurrentArrow, StatusRow } from './CanvasLabels';
+import { ComponentLabels, CurrentArrow, StatusRow } from './Annotations';
 import { BATTERY_CENTER, PARTICLE_BOUNDS, PARTICLE_ROUTES, RESISTOR_CENTER } from './geometry';
 import { LiveCapacitor } from './LiveCapacitor';
 import { getLiveSample } from './model';
@@ -31,18 +31,15 @@ const GLOW_BOUNDS = {
   width: 2 * GLOW_ASPECT_RATIO * GLOW_RADIUS,
   height: 2 * GLOW_RADIUS,
 };
-/** The glow is quantized, so that a settled circuit stops redrawing it. */
-const GLOW_LEVEL_COUNT = 100;
 /** In points. A finger that moves farther is not tapping. */
 const MAXIMUM_TAP_DISTANCE = 16;
 
 const ResistorGlow = observer(function ResistorGlow({ store }: CapacitorStoreProps): ReactElement {
-  const level = selectValue(() => {
+  const intensity = selectFraction(() => {
     const { current, resistorVoltage } = getLiveSample(store);
-    const heat = computeLogarithmicFraction(current * resistorVoltage, DIMMEST_POWER, BRIGHTEST_POWER);
-    return Math.round(GLOW_LEVEL_COUNT * heat);
+    return computeLogarithmicFraction(current * resistorVoltage, DIMMEST_POWER, BRIGHTEST_POWER);
   });
-  return <Glow x={0} y={0} radius={GLOW_RADIUS} intensity={level / GLOW_LEVEL_COUNT} />;
+  return <Glow x={0} y={0} radius={GLOW_RADIUS} intensity={intensity} />;
 });
 
 const Particles = observer(function Particles({ store }: CapacitorStoreProps): ReactElement {

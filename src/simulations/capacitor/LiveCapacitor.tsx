@@ -4,7 +4,7 @@ import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { MathLabel, TextLabel } from '../../drawing/labels';
 import { useViewport } from '../../drawing/viewport';
 import { formatQuantity } from '../../i18n/formatQuantity';
-import { selectValue } from '../../stores/selectValue';
+import { selectFraction, selectValue } from '../../stores/selectValue';
 import { CAPACITOR_CENTER, PLATE_BOUNDS } from './geometry';
 import { getLiveSample } from './model';
 import { computePlateWidth, PlateCharges, Plates, PlateTint, SIGNS_PER_ROW } from './Plates';
@@ -13,8 +13,6 @@ import { useHeldScale } from './useHeldScale';
 
 /** The capacitor voltage at which the plates have 63% of their full color. */
 const TINT_VOLTAGE = 1.5;
-/** The tint is quantized, so that a settled capacitor stops redrawing. */
-const TINT_LEVEL_COUNT = 100;
 
 interface LivePlatesProps extends CapacitorStoreProps {
   readonly width: number;
@@ -31,10 +29,8 @@ function countSigns({ store, chargePerSign }: SignProps): number {
 }
 
 const LiveTint = observer(function LiveTint({ store, width }: LivePlatesProps): ReactElement {
-  const level = selectValue(() =>
-    Math.round(TINT_LEVEL_COUNT * (1 - Math.exp(-getLiveSample(store).voltage / TINT_VOLTAGE))),
-  );
-  return <PlateTint width={width} intensity={level / TINT_LEVEL_COUNT} />;
+  const intensity = selectFraction(() => 1 - Math.exp(-getLiveSample(store).voltage / TINT_VOLTAGE));
+  return <PlateTint width={width} intensity={intensity} />;
 });
 
 const LiveCharges = observer(function LiveCharges(props: SignProps): ReactElement {

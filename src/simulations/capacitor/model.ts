@@ -1,4 +1,5 @@
 import { removeRoundingError } from '../../physics/scalars';
+import { computeSlowMotionFactor } from '../../physics/slowMotion';
 import type { SimulationState } from '../../types/simulation';
 import type { CapacitorParameters } from './parameters';
 import { appendSegment, computeTimeConstant, type Sample, sampleSegment, type Segment } from './segment';
@@ -35,8 +36,8 @@ export const EMPTY_CAPACITOR: CapacitorModel = {
 
 /** In seconds. A shorter time constant is played in slow motion. */
 const SHORTEST_REAL_TIME_CONSTANT = 0.2;
-/** Below 1, so that a shorter τ still plays faster: 1 ms lasts 90 ms, and 100 ms lasts 180 ms. */
-const SLOWDOWN_EXPONENT = 0.85;
+/** Above 0, so that a shorter τ still plays faster: 1 ms lasts 90 ms, and 100 ms lasts 180 ms. */
+const SLOW_MOTION_EXPONENT = 0.15;
 /** In volts: 1% of the lowest battery voltage. Labels treat a smaller voltage as zero. */
 export const NEGLIGIBLE_VOLTAGE = 0.01;
 
@@ -76,7 +77,7 @@ export function getFlowState(state: CapacitorState): FlowState {
 /** Returns the playback seconds for each true second: 1 unless τ is too short to watch. */
 export function computeSlowdown(parameters: CapacitorParameters): number {
   const timeConstant = removeRoundingError(computeTimeConstant(parameters));
-  return Math.max(1, (SHORTEST_REAL_TIME_CONSTANT / timeConstant) ** SLOWDOWN_EXPONENT);
+  return computeSlowMotionFactor(SHORTEST_REAL_TIME_CONSTANT / timeConstant, SLOW_MOTION_EXPONENT);
 }
 
 export function advanceCapacitor(

@@ -1,5 +1,5 @@
 import { colorize, tex, typesetValue } from '../../components/formula/formulaSource';
-import { formatQuantity, formatScientific } from '../../i18n/formatQuantity';
+import { ABSENT_VALUE, formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { COULOMB_CONSTANT } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
 import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
@@ -33,7 +33,6 @@ type ElectricFormulas = Record<
 
 /** In meters. The drawing clamps smaller distances, so the formula of a point charge no longer applies. */
 const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
-const ABSENT_VALUE = '—';
 
 const E = colorize('positive', 'E');
 const E_VECTOR = colorize('positive', tex`\bold{E}`);

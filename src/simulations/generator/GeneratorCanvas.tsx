@@ -7,7 +7,7 @@ import { Badge, MathLabel, TextLabel } from '../../drawing/labels';
 import { useViewport } from '../../drawing/viewport';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
-import { exceedsFlashLimit } from './animation';
+import { isPowerFlashing } from './displayScales';
 import { LOAD_ARROW_CENTER, LoadCircuit } from './LoadCircuit';
 import { isSlowMotion } from './model';
 import { Rotor } from './Rotor';
@@ -36,7 +36,7 @@ const LiveRotor = observer(function LiveRotor({ store }: GeneratorProps): ReactE
       phase={store.model.phase}
       turnCount={turnCount}
       fluxDensity={fluxDensity}
-      isTintSteady={exceedsFlashLimit(store)}
+      isTintSteady={isPowerFlashing(store)}
       loadArrowCenter={LOAD_ARROW_CENTER}
     />
   );
@@ -55,7 +55,7 @@ function PartLabels({ translate }: GeneratorProps): ReactElement {
 /** Says where the picture departs from true time. Enlarged text has room for one word each. */
 const Notices = observer(function Notices({ store, translate }: GeneratorProps): ReactElement {
   const isSlowed = selectValue(() => isSlowMotion(store.parameters));
-  const isLampAveraged = selectValue(() => exceedsFlashLimit(store));
+  const isLampAveraged = selectValue(() => isPowerFlashing(store));
   const variant = useViewport().minimumFontSize > MAXIMUM_LONG_NOTICE_FONT_SIZE ? 'short' : 'long';
   const { slowMotion, meanBrightness } = NOTICE_POSITIONS[variant];
   return (

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
+import { computeCursorTime } from '../../components/graph/computeCursorTime';
 import { Graph } from '../../components/graph/Graph';
 import { GraphTrace } from '../../components/graph/overlays';
 import { createTracePath, type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
@@ -9,7 +10,7 @@ import { ParameterToggle } from '../../components/parameters/ParameterToggle';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { removeRoundingError } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
-import { computeCursorTime, exceedsFlashLimit } from './animation';
+import { isPowerFlashing } from './displayScales';
 import { computeEmf, computeFlux, computeFrequency, computePeakEmf, computePeakFlux } from './model';
 import type { GeneratorProps } from './types';
 
@@ -54,7 +55,7 @@ const EmfTrace = observer(function EmfTrace({ store, emfPlot, intervalCount }: O
   const { parameters } = store;
   const timeLimit = emfPlot.xAxis.maximum;
   const computeY = (time: number): number => computeEmf(parameters, parameters.angularFrequency * time);
-  if (exceedsFlashLimit(store)) {
+  if (isPowerFlashing(store)) {
     return (
       <GraphTrace
         plot={emfPlot}
@@ -64,7 +65,7 @@ const EmfTrace = observer(function EmfTrace({ store, emfPlot, intervalCount }: O
       />
     );
   }
-  const endTime = computeCursorTime(parameters, store.model.phase, timeLimit);
+  const endTime = computeCursorTime(store.model.phase, computeFrequency(parameters), timeLimit);
   const points = sampleFunction(
     computeY,
     0,
@@ -93,7 +94,10 @@ function createMarkerPath(x: number, y: number): string {
 const Cursor = observer(function Cursor({ store, emfPlot, fluxPlot }: OverlayProps): ReactElement {
   const { onSurface } = usePalette();
   const { parameters, model } = store;
-  const x = projectX(emfPlot, computeCursorTime(parameters, model.phase, emfPlot.xAxis.maximum));
+  const x = projectX(
+    emfPlot,
+    computeCursorTime(model.phase, computeFrequency(parameters), emfPlot.xAxis.maximum),
+  );
   const emfMarker = createMarkerPath(x, projectY(emfPlot, computeEmf(parameters, model.phase)));
   const fluxMarker = parameters.showsFlux
     ? createMarkerPath(x, projectY(fluxPlot, computeFlux(parameters, model.phase)))

@@ -12,11 +12,11 @@ import {
   computeBrightness,
   computeMeanBrightness,
   computeParticleTravel,
-  exceedsFlashLimit,
-} from './animation';
-import { LOWER_RING_Y, RING, UPPER_RING_Y } from './dimensions';
+  isPowerFlashing,
+} from './displayScales';
+import { LOWER_RING_Y, RING, UPPER_RING_Y } from './geometry';
 import { useMaterials } from './materials';
-import { projectPoint } from './perspective';
+import { projectPoint } from './projection';
 import type { GeneratorProps } from './types';
 
 const BRUSH = { length: 24, height: 8, holderLength: 14, holderHeight: 14 };
@@ -83,7 +83,7 @@ const Particles = observer(function Particles({ store }: GeneratorProps): ReactE
 
 const LoadLamp = observer(function LoadLamp({ store }: GeneratorProps): ReactElement {
   const brightness = selectValue(() =>
-    exceedsFlashLimit(store)
+    isPowerFlashing(store)
       ? computeMeanBrightness(store.parameters)
       : computeBrightness(store.parameters, store.model.phase),
   );

@@ -1,14 +1,14 @@
 /** The parts of the rotor that look the same at every phase, split by what they cover. */
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { createArrowheadPath, createPolylinePath } from '../../drawing/paths';
-import { FULL_TURN } from '../../physics/constants';
+import { createCenteredArrowheadPath, createPolylinePath } from '../../drawing/paths';
+import { FULL_TURN, QUARTER_TURN } from '../../physics/constants';
+import { measureAngle } from '../../physics/vectors';
 import { usePalette } from '../../theme/theme';
-import { AXLE, CLAMP_RADIUS, COIL_HALF_SIDE, LOWER_RING_Y, RING, UPPER_RING_Y } from './dimensions';
+import { AXLE, CLAMP_RADIUS, COIL_HALF_SIDE, LOWER_RING_Y, RING, UPPER_RING_Y } from './geometry';
 import { type MetalColors, useMaterials } from './materials';
-import { projectArc } from './perspective';
+import { projectArc } from './projection';
 
-const QUARTER_TURN = FULL_TURN / 4;
 /** The azimuths between which the near and the far wall of a cylinder are seen. */
 const WALL_AZIMUTHS = { near: [-QUARTER_TURN, QUARTER_TURN], far: [QUARTER_TURN, 3 * QUARTER_TURN] };
 const CLAMP_OVERHANG = 2;
@@ -101,11 +101,6 @@ export const RotationArrow = memo(function RotationArrow(): ReactElement {
   const { startAzimuth, endAzimuth, radius, y, headLength } = ROTATION_ARROW;
   const points = projectArc(startAzimuth, endAzimuth, radius, y);
   const [previous, end] = points.slice(-2);
-  const angle = Math.atan2(end.y - previous.y, end.x - previous.x);
-  const tip = {
-    x: end.x + (headLength / 2) * Math.cos(angle),
-    y: end.y + (headLength / 2) * Math.sin(angle),
-  };
   return (
     <>
       <Path
@@ -117,7 +112,7 @@ export const RotationArrow = memo(function RotationArrow(): ReactElement {
         strokeLinejoin="round"
         testID="rotation-arrow"
       />
-      <Path d={createArrowheadPath(tip, angle, headLength)} fill={primary} />
+      <Path d={createCenteredArrowheadPath(end, measureAngle(previous, end), headLength)} fill={primary} />
     </>
   );
 });

@@ -3,10 +3,10 @@ import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { TextLabel } from '../../drawing/labels';
 import { createPolylinePath } from '../../drawing/paths';
 import { usePalette } from '../../theme/theme';
-import { POLE } from './dimensions';
 import { createFieldArrowheadPath, createFieldLinePath, createFieldLines } from './fieldLines';
+import { POLE } from './geometry';
 import { useMaterials } from './materials';
-import { projectPoint } from './perspective';
+import { projectPoint } from './projection';
 
 export const FIELD_LINE_WIDTH = 1.2;
 

@@ -1,10 +1,11 @@
 /** The coil is drawn as two halves, one on each side of the axle, so that the axle can pass between them. */
 import { createPolylinePath, formatPoint } from '../../drawing/paths';
 import { createIndices } from '../../physics/scalars';
+import { measureAngle } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
-import { CLAMP_RADIUS, COIL_HALF_SIDE, LOWER_RING_Y, RING, UPPER_RING_Y } from './dimensions';
+import { CLAMP_RADIUS, COIL_HALF_SIDE, LOWER_RING_Y, RING, UPPER_RING_Y } from './geometry';
 import { PARAMETERS } from './parameters';
-import { computeMagnification, projectAroundAxle } from './perspective';
+import { computeMagnification, projectAroundAxle } from './projection';
 
 const MAXIMUM_STRAND_COUNT = 6;
 const STRAND_PITCH = 2.7;
@@ -70,7 +71,7 @@ function createStrandPath(
 ): string {
   const normals = HALF_OUTLINE.map(({ x, y, tangent }, index) => {
     const nextPoint = projectAroundAxle(azimuth, x + tangent.x, y + tangent.y);
-    const direction = Math.atan2(nextPoint.y - centerLine[index].y, nextPoint.x - centerLine[index].x);
+    const direction = measureAngle(centerLine[index], nextPoint);
     return { x: -Math.sin(direction), y: Math.cos(direction) };
   });
   const strandPaths = createIndices(strandCount).map((strandIndex) => {

@@ -1,7 +1,7 @@
 import { createPolylinePath } from '../../drawing/paths';
 import type { Point } from '../../types/geometry';
 import type { CoilHalf } from './coilGeometry';
-import { CANVAS_ORIGIN } from './perspective';
+import { CANVAS_ORIGIN } from './projection';
 
 const ARROW_LENGTH = 44;
 const GAP_FROM_COIL = 9;

@@ -1,8 +1,8 @@
 import { createArrowheadPath, createPolylinePath } from '../../drawing/paths';
 import { clamp, createIndices } from '../../physics/scalars';
 import type { CoilHalf } from './coilGeometry';
-import { AXLE, COIL_HALF_SIDE, POLE } from './dimensions';
-import { CAMERA, CANVAS_ORIGIN, computeMagnification, projectPoint } from './perspective';
+import { AXLE, COIL_HALF_SIDE, POLE } from './geometry';
+import { CAMERA, CANVAS_ORIGIN, computeMagnification, projectPoint } from './projection';
 
 const MINIMUM_LINE_COUNT = 2;
 const LINES_PER_TESLA = 6;

@@ -1,4 +1,5 @@
 import { FULL_TURN } from '../../physics/constants';
+import { computeSlowMotionFactor } from '../../physics/slowMotion';
 import type { GeneratorParameters } from './parameters';
 
 /** m² */
@@ -65,11 +66,9 @@ export function isSlowMotion({ angularFrequency }: GeneratorParameters): boolean
 }
 
 /** Returns the rate at which the phase advances, in rad/s. It increases strictly with the true rate. */
-export function computeAnimatedAngularFrequency(parameters: GeneratorParameters): number {
-  const ratio = parameters.angularFrequency / MAXIMUM_TRUE_ANGULAR_FREQUENCY;
-  return isSlowMotion(parameters)
-    ? MAXIMUM_TRUE_ANGULAR_FREQUENCY * ratio ** SLOW_MOTION_EXPONENT
-    : parameters.angularFrequency;
+export function computeAnimatedAngularFrequency({ angularFrequency }: GeneratorParameters): number {
+  const rateRatio = angularFrequency / MAXIMUM_TRUE_ANGULAR_FREQUENCY;
+  return angularFrequency / computeSlowMotionFactor(rateRatio, SLOW_MOTION_EXPONENT);
 }
 
 export function advanceGenerator(

@@ -6,10 +6,11 @@ import { createPolylinePath } from '../../drawing/paths';
 import { Arrow } from '../../drawing/symbols/Arrow';
 import { Charge } from '../../drawing/symbols/Charge';
 import { useViewport } from '../../drawing/viewport';
+import { offsetPoint } from '../../physics/vectors';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import { FieldSymbols } from './FieldSymbols';
-import { BOTTOM, CANVAS_SIZE, CENTER, DEPTH_DIRECTION, LEFT, movePoint, TOP } from './geometry';
+import { BOTTOM, CANVAS_SIZE, CENTER, DEPTH_DIRECTION, LEFT, TOP } from './geometry';
 import { computeSigns, isOverheating } from './model';
 import type { HallProps } from './types';
 
@@ -24,11 +25,11 @@ const CURRENT_ARROW = { center: { x: LEFT / 2, y: CENTER.y - 14 }, halfLength: 1
 
 /** The dimension line of the thickness, parallel to the field's arrow. */
 export function ThicknessDimension({ depth }: { readonly depth: number }): ReactElement {
-  const start = movePoint({ x: LEFT, y: TOP }, DIMENSION_NORMAL, DIMENSION_OFFSET);
-  const end = movePoint(start, DEPTH_DIRECTION, depth);
+  const start = offsetPoint({ x: LEFT, y: TOP }, DIMENSION_NORMAL, DIMENSION_OFFSET);
+  const end = offsetPoint(start, DEPTH_DIRECTION, depth);
   const ticks = [start, end].map((point) =>
     createPolylinePath(
-      [-TICK_HALF_LENGTH, TICK_HALF_LENGTH].map((offset) => movePoint(point, DIMENSION_NORMAL, offset)),
+      [-TICK_HALF_LENGTH, TICK_HALF_LENGTH].map((offset) => offsetPoint(point, DIMENSION_NORMAL, offset)),
     ),
   );
   return (
@@ -41,7 +42,7 @@ export function ThicknessDimension({ depth }: { readonly depth: number }): React
         testID="thickness-dimension"
       />
       <MathLabel
-        {...movePoint(movePoint(start, DEPTH_DIRECTION, depth / 2), DIMENSION_NORMAL, 14)}
+        {...offsetPoint(offsetPoint(start, DEPTH_DIRECTION, depth / 2), DIMENSION_NORMAL, 14)}
         source="t"
       />
     </>
@@ -55,8 +56,8 @@ const FieldLegend = observer(function FieldLegend({ store, translate }: HallProp
     <>
       <G testID="field-arrow">
         <Arrow
-          start={movePoint(center, DEPTH_DIRECTION, fieldSign * halfLength)}
-          end={movePoint(center, DEPTH_DIRECTION, -fieldSign * halfLength)}
+          start={offsetPoint(center, DEPTH_DIRECTION, fieldSign * halfLength)}
+          end={offsetPoint(center, DEPTH_DIRECTION, -fieldSign * halfLength)}
           color="flux"
         />
       </G>
@@ -81,8 +82,8 @@ const CurrentArrow = observer(function CurrentArrow({ store }: HallProps): React
     <>
       <G testID="current-arrow">
         <Arrow
-          start={movePoint(center, direction, -halfLength)}
-          end={movePoint(center, direction, halfLength)}
+          start={offsetPoint(center, direction, -halfLength)}
+          end={offsetPoint(center, direction, halfLength)}
           color="current"
         />
       </G>

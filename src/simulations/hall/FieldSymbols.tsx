@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { createDotPath, formatPoint } from '../../drawing/paths';
+import { createCirclePath, createDotPath, formatPoint } from '../../drawing/paths';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
 import type { Sign } from './parameters';
-
-function createRingPath({ x, y }: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-}
 
 function createCrossPath({ x, y }: Point, radius: number): string {
   const offset = Math.SQRT1_2 * radius;
@@ -36,7 +31,7 @@ export function FieldSymbols({ centers, fieldSign, radius, opacity = 1 }: FieldS
   return (
     <>
       <Path
-        d={centers.map((center) => createRingPath(center, radius)).join('')}
+        d={centers.map((center) => createCirclePath(center, radius)).join('')}
         {...strokeProps}
         strokeWidth={lineWidth}
       />

@@ -6,12 +6,13 @@ import { MathLabel } from '../../drawing/labels';
 import { Arrow } from '../../drawing/symbols/Arrow';
 import { Charge } from '../../drawing/symbols/Charge';
 import { interpolateLinearly } from '../../physics/scalars';
+import { offsetPoint } from '../../physics/vectors';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
 import type { ColorName } from '../../types/palette';
 import { computeFieldLevel, computeSpeedLevel } from './displayScales';
-import { CENTER, movePoint } from './geometry';
+import { CENTER } from './geometry';
 import { computeSigns } from './model';
 import { selectBuildUp } from './selectBuildUp';
 import type { HallProps } from './types';
@@ -37,10 +38,10 @@ function computeArrowLength(level: number): number {
 }
 
 function Vector({ direction, length, color, testID }: VectorProps): ReactElement {
-  const start = movePoint(CENTER, direction, CARRIER_RADIUS);
+  const start = offsetPoint(CENTER, direction, CARRIER_RADIUS);
   return (
     <G testID={testID}>
-      <Arrow start={start} end={movePoint(start, direction, length)} color={color} width={2.6} />
+      <Arrow start={start} end={offsetPoint(start, direction, length)} color={color} width={2.6} />
     </G>
   );
 }
@@ -94,7 +95,7 @@ export const ForceDiagram = observer(function ForceDiagram({
   const magneticDirection = { x: 0, y: -signs.magneticForce };
   const electricDirection = { x: 0, y: signs.magneticForce };
   // The force labels are on the side that the velocity's arrow and label leave free.
-  const labelOrigin = movePoint(CENTER, velocityDirection, -FORCE_LABEL_OFFSET.x);
+  const labelOrigin = offsetPoint(CENTER, velocityDirection, -FORCE_LABEL_OFFSET.x);
   const anchor = signs.driftVelocity === 1 ? 'end' : 'start';
   return (
     <CanvasLayer bounds={BOUNDS}>
@@ -103,15 +104,18 @@ export const ForceDiagram = observer(function ForceDiagram({
       <Vector direction={magneticDirection} length={forceLength} color="charge" testID="magnetic-force" />
       <ElectricForce store={store} direction={electricDirection} steadyLength={forceLength} />
       <Charge {...CENTER} sign={signs.carrierCharge} radius={CARRIER_RADIUS} />
-      <MathLabel {...movePoint(CENTER, velocityDirection, CARRIER_RADIUS + velocityLength + 11)} source="v" />
       <MathLabel
-        {...movePoint(labelOrigin, magneticDirection, FORCE_LABEL_OFFSET.y)}
+        {...offsetPoint(CENTER, velocityDirection, CARRIER_RADIUS + velocityLength + 11)}
+        source="v"
+      />
+      <MathLabel
+        {...offsetPoint(labelOrigin, magneticDirection, FORCE_LABEL_OFFSET.y)}
         source="qvB"
         color="charge"
         anchor={anchor}
       />
       <MathLabel
-        {...movePoint(labelOrigin, electricDirection, FORCE_LABEL_OFFSET.y)}
+        {...offsetPoint(labelOrigin, electricDirection, FORCE_LABEL_OFFSET.y)}
         source="qE"
         color="positive"
         anchor={anchor}

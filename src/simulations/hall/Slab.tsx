@@ -1,15 +1,16 @@
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createPolylinePath } from '../../drawing/paths';
+import { offsetPoint } from '../../physics/vectors';
 import { useTheme, usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
-import { BOTTOM, DEPTH_DIRECTION, FACE, LEFT, movePoint, RIGHT, TOP } from './geometry';
+import { BOTTOM, DEPTH_DIRECTION, FACE, LEFT, RIGHT, TOP } from './geometry';
 
 const ELECTRODE_WIDTH = 7;
 
 /** Returns the outline of the face that extends back from the front edge between `start` and `end`. */
 function createSideFacePath(start: Point, end: Point, depth: number): string {
-  const backCorners = [end, start].map((corner) => movePoint(corner, DEPTH_DIRECTION, depth));
+  const backCorners = [end, start].map((corner) => offsetPoint(corner, DEPTH_DIRECTION, depth));
   return `${createPolylinePath([start, end, ...backCorners])}Z`;
 }
 

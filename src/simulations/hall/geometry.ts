@@ -21,10 +21,6 @@ export const TRAIL_LENGTH = 28 / TRACK_LENGTH;
 export const DEPTH_DIRECTION: Point = { x: 0.8, y: -0.6 };
 const [MINIMUM_DEPTH, MAXIMUM_DEPTH] = [10, 32];
 
-export function movePoint({ x, y }: Point, direction: Point, distance: number): Point {
-  return { x: x + direction.x * distance, y: y + direction.y * distance };
-}
-
 /** Returns the drawn length of the edges that run along B. */
 export function computeDepth(thicknessLevel: number): number {
   return interpolateLinearly(MINIMUM_DEPTH, MAXIMUM_DEPTH, thicknessLevel);

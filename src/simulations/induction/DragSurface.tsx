@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useViewport } from '../../drawing/viewport';
-import { UNITS_PER_METER } from './layout';
+import { UNITS_PER_METER } from './geometry';
 import { MagnetDrag } from './MagnetDrag';
 import type { InductionProps } from './types';
 

@@ -8,7 +8,7 @@ import { clamp } from '../../physics/scalars';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
-import { METER_BOUNDS } from './layout';
+import { METER_BOUNDS } from './geometry';
 import { computePeakEmf, FULL_SCALE_EMF, NEEDLE_LIMIT } from './measurement';
 import { getDialAngle, getDialPoint, SCALE_RADIUS } from './MeterDial';
 import { getMeasurement } from './model';

@@ -3,14 +3,14 @@ import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { MathLabel } from '../../drawing/labels';
-import { createArrowheadPath } from '../../drawing/paths';
+import { createCenteredArrowheadPath } from '../../drawing/paths';
 import { type CoilGeometry, getCoilPoint } from '../../drawing/symbols/Coil';
 import { computeLogarithmicFraction, createIndices } from '../../physics/scalars';
+import { measureAngle } from '../../physics/vectors';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
-import type { Point } from '../../types/geometry';
+import { COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './geometry';
 import { InducedPoles } from './InducedPoles';
-import { COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './layout';
 import { getEmf } from './model';
 import { OverlayView } from './OverlayView';
 import type { InductionProps } from './types';
@@ -28,12 +28,6 @@ const LEAD_ARROW_Y = (METER_BOUNDS.y + METER_BOUNDS.height + COIL_CENTER.y - COI
 /** The range of EMF, in volts, over which the marks go from invisible to opaque. */
 const [FAINTEST_EMF, OPAQUE_EMF] = [1e-4, 0.03];
 
-function createCenteredArrowhead(center: Point, angle: number): string {
-  const offset = ARROW_LENGTH / 2;
-  const tip = { x: center.x + offset * Math.cos(angle), y: center.y + offset * Math.sin(angle) };
-  return createArrowheadPath(tip, angle, ARROW_LENGTH);
-}
-
 /** A positive current runs along the wire from the coil's first loop to its last. */
 function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
   const stride = Math.ceil(coil.loopCount / MAXIMUM_ARROW_COUNT);
@@ -43,7 +37,7 @@ function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
     .map((loopIndex) => {
       const center = getCoilPoint(coil, loopIndex + ARROW_PHASE);
       const ahead = getCoilPoint(coil, loopIndex + ARROW_PHASE + direction * TANGENT_PHASE_STEP);
-      return createCenteredArrowhead(center, Math.atan2(ahead.y - center.y, ahead.x - center.x));
+      return createCenteredArrowheadPath(center, measureAngle(center, ahead), ARROW_LENGTH);
     })
     .join('');
 }
@@ -52,8 +46,16 @@ function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
 function createLeadArrows(direction: Direction): string {
   const leftLeadAngle = (direction * Math.PI) / 2;
   return (
-    createCenteredArrowhead({ x: COIL_CENTER.x - COIL_LENGTH / 2, y: LEAD_ARROW_Y }, leftLeadAngle) +
-    createCenteredArrowhead({ x: COIL_CENTER.x + COIL_LENGTH / 2, y: LEAD_ARROW_Y }, -leftLeadAngle)
+    createCenteredArrowheadPath(
+      { x: COIL_CENTER.x - COIL_LENGTH / 2, y: LEAD_ARROW_Y },
+      leftLeadAngle,
+      ARROW_LENGTH,
+    ) +
+    createCenteredArrowheadPath(
+      { x: COIL_CENTER.x + COIL_LENGTH / 2, y: LEAD_ARROW_Y },
+      -leftLeadAngle,
+      ARROW_LENGTH,
+    )
   );
 }
 

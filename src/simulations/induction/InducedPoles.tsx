@@ -4,7 +4,7 @@ import { estimateTextWidth } from '../../components/estimateTextWidth';
 import { TextLabel, useLabelFontSize } from '../../drawing/labels';
 import { usePalette } from '../../theme/theme';
 import { getInducedPoles } from './faraday';
-import { CAPTION_Y, COIL_CENTER, COIL_LENGTH } from './layout';
+import { CAPTION_Y, COIL_CENTER, COIL_LENGTH } from './geometry';
 
 const POLE_STYLES = {
   north: { letter: 'N', fill: 'positiveFill' },

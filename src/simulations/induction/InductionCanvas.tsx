@@ -7,8 +7,8 @@ import { Coil } from '../../drawing/symbols/Coil';
 import { selectValue } from '../../stores/selectValue';
 import { DragSurface } from './DragSurface';
 import { EmfMeter } from './EmfMeter';
+import { CANVAS_SIZE, CAPTION_Y, COIL_CENTER, COIL_WIRE_WIDTH, createCoilGeometry } from './geometry';
 import { InducedCurrent } from './InducedCurrent';
-import { CANVAS_SIZE, CAPTION_Y, COIL_CENTER, COIL_WIRE_WIDTH, createCoilGeometry } from './layout';
 import { MovingField, MovingMagnet } from './MovingMagnet';
 import type { InductionProps } from './types';
 

@@ -3,7 +3,7 @@ import { G } from 'react-native-svg';
 import { Coil } from '../../drawing/symbols/Coil';
 import { Magnet } from '../../drawing/symbols/Magnet';
 import { FieldLines } from './FieldLines';
-import { COIL_CENTER, createCoilGeometry, MAGNET_SIZE } from './layout';
+import { COIL_CENTER, createCoilGeometry, MAGNET_SIZE } from './geometry';
 import { PARAMETERS } from './parameters';
 
 const COIL = createCoilGeometry(PARAMETERS.turnCount.defaultValue);

@@ -5,7 +5,7 @@ import { createPolylinePath, formatPoint } from '../../drawing/paths';
 import { createIndices } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
-import { COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './layout';
+import { COIL_CENTER, COIL_LENGTH, COIL_RADIUS, METER_BOUNDS } from './geometry';
 import { FULL_SCALE_EMF, NEEDLE_LIMIT } from './measurement';
 
 export const PIVOT = { x: COIL_CENTER.x, y: METER_BOUNDS.y + 72 };

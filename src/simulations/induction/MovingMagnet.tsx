@@ -9,7 +9,7 @@ import { selectValue } from '../../stores/selectValue';
 import type { Point } from '../../types/geometry';
 import { FIELD_RADIUS } from './fieldLinePaths';
 import { FieldLines } from './FieldLines';
-import { COIL_CENTER, COIL_RADIUS, MAGNET_SIZE, UNITS_PER_METER } from './layout';
+import { COIL_CENTER, COIL_RADIUS, MAGNET_SIZE, UNITS_PER_METER } from './geometry';
 import { getDrawnPosition, getMeasurement } from './model';
 import { OverlayView } from './OverlayView';
 import type { InductionProps } from './types';

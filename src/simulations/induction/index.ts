@@ -5,10 +5,10 @@ import { describeState } from './description';
 import { EXAMPLES } from './examples';
 import { getExplanation, QUESTIONS } from './explanation';
 import { getFormula } from './formulas';
+import { CANVAS_SIZE } from './geometry';
 import { InductionCanvas } from './InductionCanvas';
 import { InductionPanel, InductionPresentationPanel } from './InductionPanel';
 import { InductionThumbnail } from './InductionThumbnail';
-import { CANVAS_SIZE } from './layout';
 import {
   advanceInduction,
   applyParameterChange,

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createIndices, interpolateLinearly } from '../../physics/scalars';
 import { useTheme } from '../../theme/theme';
-import { BEAKER, SURFACE_Y } from './layout';
+import { BEAKER, SURFACE_Y } from './geometry';
 
 const CORNER_RADIUS = 20;
 const LIP_SIZE = 7;

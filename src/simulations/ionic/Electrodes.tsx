@@ -2,7 +2,7 @@ import { memo, type ReactElement, useId } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createSignPath } from '../../drawing/paths';
 import { usePalette } from '../../theme/theme';
-import { ANODE_X, CATHODE_X, ELECTRODE, SURFACE_Y } from './layout';
+import { ANODE_X, CATHODE_X, ELECTRODE, SURFACE_Y } from './geometry';
 
 const SHADOW_COLOR = '#000000';
 const PLATE = {

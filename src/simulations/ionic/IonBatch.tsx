@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { createSignPath, formatPoint, roundCoordinate } from '../../drawing/paths';
+import { createCirclePath, createSignPath, formatPoint, roundCoordinate } from '../../drawing/paths';
 import { useTheme } from '../../theme/theme';
+import { projectToCanvas } from './geometry';
 import type { Ion } from './ions';
-import { projectToCanvas } from './layout';
 
 /** As in table salt, the anion is the larger ion. */
 export const ION_RADIUS = { cation: 6.4, anion: 7.8 };
@@ -32,9 +32,8 @@ export function IonBatch({ ions, species, tailLength, magnification = 1 }: IonBa
     const halfWidth = roundCoordinate(TAIL_WIDTH_FRACTION * radius);
     // A quadratic curve reaches half of the way to its control point. Cations drift to the right.
     const controlX = roundCoordinate(-2 * sign * (radius + tailLength * ion.scale));
-    const arc = `a${radius} ${radius} 0 0 0 0 `;
     tails += `M${formatPoint({ x: center.x, y: center.y - halfWidth })}q${controlX} ${halfWidth} 0 ${2 * halfWidth}`;
-    discs += `M${formatPoint({ x: center.x, y: center.y - radius })}${arc}${2 * radius}${arc}${-2 * radius}`;
+    discs += createCirclePath(center, radius);
     signs += createSignPath(center, sign, SIGN_ARM_FRACTION * radius);
   }
 

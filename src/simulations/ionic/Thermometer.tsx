@@ -3,7 +3,7 @@ import { Circle, Path } from 'react-native-svg';
 import { roundCoordinate } from '../../drawing/paths';
 import { interpolateLinearly } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
-import { BEAKER, CATHODE_X, ELECTRODE } from './layout';
+import { BEAKER, CATHODE_X, ELECTRODE } from './geometry';
 
 const X = (CATHODE_X + ELECTRODE.width / 2 + BEAKER.right) / 2 - 2;
 const [TOP, BULB_Y] = [66, 242];

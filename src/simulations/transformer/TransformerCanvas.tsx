@@ -10,7 +10,7 @@ import { Wire } from '../../drawing/symbols/Wire';
 import { WireParticles } from '../../drawing/WireParticles';
 import { usePalette } from '../../theme/theme';
 import type { Rectangle } from '../../types/geometry';
-import { CanvasLabels } from './CanvasLabels';
+import { Annotations } from './Annotations';
 import {
   type AnimationState,
   computeFluxLineCount,
@@ -158,7 +158,7 @@ export function TransformerCanvas(props: TransformerProps): ReactElement {
       <CanvasLayer>
         <NearWinding store={store} windingName="primary" />
         <NearWinding store={store} windingName="secondary" />
-        <CanvasLabels {...props} />
+        <Annotations {...props} />
       </CanvasLayer>
       <CanvasLayer bounds={CIRCUIT_BOUNDS} maximumPixelRatio={1.5}>
         <Particles store={store} windingName="primary" />

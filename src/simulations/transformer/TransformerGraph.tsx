@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { type Axis, createAxis, useAxisLimit } from '../../components/graph/axes';
+import { computeCursorTime } from '../../components/graph/computeCursorTime';
 import { Graph } from '../../components/graph/Graph';
 import { GraphTrace } from '../../components/graph/overlays';
 import { createTracePath, type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
+import { createCirclePath } from '../../drawing/paths';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
@@ -20,7 +22,7 @@ import {
 } from './model';
 import type { TransformerParameters } from './parameters';
 import type { TransformerProps } from './types';
-import { computeCursorTime, createWaveforms, type Waveform } from './waveforms';
+import { createWaveforms, type Waveform } from './waveforms';
 
 /** Both curves have the color of voltage, so the primary is dashed. */
 const PRIMARY_DASHES = '5 4';
@@ -72,9 +74,7 @@ const Cursor = observer(function Cursor({
     ...WINDING_NAMES.map((name) => projectY(voltagePlot, waveforms[name](time))),
     ...(fluxPlot ? [projectY(fluxPlot, waveforms.flux(time))] : []),
   ];
-  const radius = CURSOR_DOT_RADIUS;
-  const arc = `a${radius} ${radius} 0 0 0`;
-  const dots = dotYs.map((y) => `M${x} ${y - radius}${arc} 0 ${2 * radius}${arc} 0 ${-2 * radius}Z`);
+  const dots = dotYs.map((y) => createCirclePath({ x, y }, CURSOR_DOT_RADIUS));
   const { y, height } = (fluxPlot ?? voltagePlot).bounds;
   return (
     <Path

@@ -1,5 +1,6 @@
 /** Maps quantities that span many decades to sizes and intensities that can be drawn. */
-import { FULL_TURN } from '../../physics/constants';
+import { exceedsFlashLimit } from '../../drawing/flashLimit';
+import { FULL_TURN, QUARTER_TURN } from '../../physics/constants';
 import { interpolateLinearly } from '../../physics/scalars';
 import {
   computeAnimationFrequency,
@@ -18,8 +19,6 @@ const COMPRESSION_EXPONENT = 0.8;
 const MAXIMUM_FLUX_LINE_COUNT = 5;
 /** The range of the particles' amplitude, in canvas units. */
 const [MINIMUM_PARTICLE_AMPLITUDE, MAXIMUM_PARTICLE_AMPLITUDE] = [2, 52];
-/** In hertz. */
-const MAXIMUM_FLASH_RATE = 3;
 /** The mean of sin² over a cycle. */
 const MEAN_SQUARE = 0.5;
 
@@ -58,7 +57,7 @@ export function computeSlowdownFactor(frequency: number, speed: number): number 
 /** Returns the square of a normalized sinusoid, or its mean where the square would flash too often. */
 function computeIntensity(normalizedValue: number, { parameters, speed }: AnimationState): number {
   const flashRate = 2 * computeAnimationFrequency(parameters.frequency) * speed;
-  return flashRate > MAXIMUM_FLASH_RATE ? MEAN_SQUARE : normalizedValue ** 2;
+  return exceedsFlashLimit(flashRate) ? MEAN_SQUARE : normalizedValue ** 2;
 }
 
 export function computeLampBrightness(state: AnimationState): number {
@@ -87,7 +86,7 @@ export function computeParticleMotion(
   // The route leads away from the upper terminal, so a current into that terminal runs backward along it.
   // The displacement is the integral of the velocity, and so a quarter cycle behind it.
   return {
-    travel: -amplitude * computeNormalizedCurrent(windingName, phase - FULL_TURN / 4),
+    travel: -amplitude * computeNormalizedCurrent(windingName, phase - QUARTER_TURN),
     speed: -amplitude * angularFrequency * computeNormalizedCurrent(windingName, phase),
   };
 }

@@ -1,8 +1,9 @@
 /** The arrows and signs that show the directions at one instant, in canvas units with y down. */
-import { createArrowheadPath, createPolylinePath } from '../../drawing/paths';
+import { createCenteredArrowheadPath, createPolylinePath } from '../../drawing/paths';
 import { type CoilGeometry, getCoilPoint } from '../../drawing/symbols/Coil';
 import { createWireRoute, getRoutePoint, type WireRoute } from '../../drawing/wireRoute';
 import { createIndices, interpolateLinearly } from '../../physics/scalars';
+import { measureAngle, offsetAlongAngle } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import { type AnimationState, computeFieldScale } from './displayScales';
 import { CENTER_X, CORE, getDeviceCenter, LIMB_WIDTH, OUTWARD_SIGN } from './geometry';
@@ -34,19 +35,9 @@ export interface PolaritySign {
   readonly sign: 1 | -1;
 }
 
-function measureAngle(start: Point, end: Point): number {
-  return Math.atan2(end.y - start.y, end.x - start.x);
-}
-
-function translatePoint({ x, y }: Point, angle: number, distance: number): Point {
-  return { x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle) };
-}
-
 export function createArrowheadsPath(arrowheads: readonly Arrowhead[]): string {
   return arrowheads
-    .map(({ center, angle, signedLength }) =>
-      createArrowheadPath(translatePoint(center, angle, signedLength / 2), angle, signedLength),
-    )
+    .map(({ center, angle, signedLength }) => createCenteredArrowheadPath(center, angle, signedLength))
     .join('');
 }
 
@@ -109,7 +100,7 @@ export function createBentArrowPath(points: readonly Point[]): string {
   const [tail, previous, tip] = [points[0], points[points.length - 2], points[points.length - 1]];
   const barbLength = Math.min(FIELD_ARROW.barbLength, Math.hypot(tip.x - tail.x, tip.y - tail.y) / 2);
   const [firstBarb, secondBarb] = [-1, 1].map((side) =>
-    translatePoint(tip, measureAngle(tip, previous) + side * FIELD_ARROW.barbAngle, barbLength),
+    offsetAlongAngle(tip, measureAngle(tip, previous) + side * FIELD_ARROW.barbAngle, barbLength),
   );
   return createPolylinePath(points) + createPolylinePath([firstBarb, tip, secondBarb]);
 }

@@ -2,7 +2,7 @@
  * An ideal transformer with a resistive load. A winding's voltage is the potential of its upper terminal
  * minus that of its lower terminal, and the core flux is positive clockwise.
  */
-import { FULL_TURN } from '../../physics/constants';
+import { FULL_TURN, QUARTER_TURN } from '../../physics/constants';
 import type { TransformerParameters } from './parameters';
 
 export interface TransformerModel {
@@ -78,7 +78,7 @@ export function computeNormalizedVoltage(phase: number): number {
 
 /** Returns the flux as a fraction of its peak. v₁ = N₁·dΦ/dt puts it a quarter cycle behind the voltage. */
 export function computeNormalizedFlux(phase: number): number {
-  return computeNormalizedVoltage(phase - FULL_TURN / 4);
+  return computeNormalizedVoltage(phase - QUARTER_TURN);
 }
 
 /**

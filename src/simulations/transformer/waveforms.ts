@@ -1,6 +1,5 @@
 /** The curves of the graph, against true time in seconds. */
 import { FULL_TURN } from '../../physics/constants';
-import { removeRoundingError, wrapToPeriod } from '../../physics/scalars';
 import {
   computeNormalizedFlux,
   computeNormalizedVoltage,
@@ -25,10 +24,4 @@ export function createWaveforms(parameters: TransformerParameters): Record<Windi
     secondary: createWaveform(computePeakVoltage(secondary), computeNormalizedVoltage),
     flux: createWaveform(computePeakFlux(parameters), computeNormalizedFlux),
   };
-}
-
-/** Returns the time at `phase`, for a cursor that sweeps the whole cycles within `duration` and starts again. */
-export function computeCursorTime(phase: number, frequency: number, duration: number): number {
-  const cycleCount = Math.max(1, Math.floor(removeRoundingError(duration * frequency)));
-  return wrapToPeriod(phase / FULL_TURN, cycleCount) / frequency;
 }

@@ -1,10 +1,11 @@
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { interpolateLinearly } from '../../physics/scalars';
+import { offsetPoint, scaleVector } from '../../physics/vectors';
 import { useTheme } from '../../theme/theme';
 import type { FieldStyle } from './fieldStyles';
 import type { Waveform } from './model';
-import { offsetPoint, projectPoint, PROPAGATION_DIRECTION, scaleVector } from './projection';
+import { projectPoint, PROPAGATION_DIRECTION } from './projection';
 import { createFieldArrowsPath, createFieldLobesPath } from './wavePaths';
 
 /** The share of the field's color in a lobe, on the axis and at a field of 1. The rest is the canvas color. */

@@ -5,11 +5,12 @@ import { MathLabel, TextLabel } from '../../drawing/labels';
 import { createPolylinePath } from '../../drawing/paths';
 import { useViewport } from '../../drawing/viewport';
 import { createIndices } from '../../physics/scalars';
+import { offsetPoint } from '../../physics/vectors';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
 import { ELECTRIC_STYLE, type FieldStyle, MAGNETIC_STYLE } from './fieldStyles';
-import { AXIS_LENGTH, offsetPoint, projectPoint } from './projection';
+import { AXIS_LENGTH, projectPoint } from './projection';
 import type { WaveProps } from './types';
 
 /** In length units. */

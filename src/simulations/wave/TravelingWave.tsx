@@ -2,13 +2,14 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { Path } from 'react-native-svg';
 import { createDotPath } from '../../drawing/paths';
+import { offsetPoint } from '../../physics/vectors';
 import { usePalette } from '../../theme/theme';
 import { CrossedFields } from './CrossedFields';
 import { computeTimeScale, DisplayedPhase } from './displayedPhase';
 import { ELECTRIC_STYLE, type FieldStyle, MAGNETIC_STYLE } from './fieldStyles';
 import { isEnergyFlashing, isFieldFlashing } from './flashLimits';
 import { computeField, type Waveform } from './model';
-import { AXIS_LENGTH, offsetPoint, projectPoint } from './projection';
+import { AXIS_LENGTH, projectPoint } from './projection';
 import type { WaveProps } from './types';
 import {
   createCrestMarkerPath,

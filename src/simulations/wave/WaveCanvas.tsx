@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { DotGrid } from '../../drawing/DotGrid';
+import { Annotations, WavelengthMarker } from './Annotations';
 import { FieldPlanes } from './FieldPlanes';
 import { AXIS_LENGTH, CANVAS_SIZE, projectPoint } from './projection';
 import { TravelingWave } from './TravelingWave';
 import type { WaveProps } from './types';
-import { WaveAnnotations, WavelengthMarker } from './WaveAnnotations';
 
 /** Room for the stroke and the marker dots at the largest amplitude. */
 const WAVE_MARGIN = 5;
@@ -21,7 +21,7 @@ export const WaveCanvas = observer(function WaveCanvas(props: WaveProps): ReactE
       <CanvasLayer>
         <FieldPlanes {...props} />
         <WavelengthMarker {...props} />
-        <WaveAnnotations {...props} />
+        <Annotations {...props} />
       </CanvasLayer>
       <CanvasLayer bounds={WAVE_BOUNDS} maximumPixelRatio={2}>
         {/* A loaded state is drawn at exactly its saved phase. */}

@@ -1,7 +1,6 @@
+import { exceedsFlashLimit } from '../../drawing/flashLimit';
 import { computeTimeScale } from './displayedPhase';
 import type { WaveProps } from './types';
-
-const MAXIMUM_FLASHES_PER_SECOND = 3;
 
 /** Returns the cycles that the picture shows each real second. */
 function getDisplayedRate({ parameters, speed, isPaused }: WaveProps['store']): number {
@@ -11,10 +10,10 @@ function getDisplayedRate({ parameters, speed, isPaused }: WaveProps['store']): 
 
 /** True when the fields' lobes pass a point often enough to flash. */
 export function isFieldFlashing(store: WaveProps['store']): boolean {
-  return getDisplayedRate(store) > MAXIMUM_FLASHES_PER_SECOND;
+  return exceedsFlashLimit(getDisplayedRate(store));
 }
 
 /** True when the Poynting vector, which peaks twice a cycle, would flash. Its mean is then drawn. */
 export function isEnergyFlashing(store: WaveProps['store']): boolean {
-  return 2 * getDisplayedRate(store) > MAXIMUM_FLASHES_PER_SECOND;
+  return exceedsFlashLimit(2 * getDisplayedRate(store));
 }

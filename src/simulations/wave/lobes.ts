@@ -1,12 +1,11 @@
 /** A lobe is the half wavelength between two zeros of the field. */
 import { formatPoint } from '../../drawing/paths';
-import { FULL_TURN } from '../../physics/constants';
+import { FULL_TURN, QUARTER_TURN } from '../../physics/constants';
 import { wrapToPeriod } from '../../physics/scalars';
+import { offsetPoint, scaleVector } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { Waveform } from './model';
-import { AXIS_LENGTH, offsetPoint, projectPoint, PROPAGATION_DIRECTION, scaleVector } from './projection';
-
-const QUARTER_TURN = FULL_TURN / 4;
+import { AXIS_LENGTH, projectPoint, PROPAGATION_DIRECTION } from './projection';
 
 export interface Lobe {
   /** The x of the crest or trough, which can be just off the axis. */

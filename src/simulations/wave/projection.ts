@@ -22,15 +22,6 @@ export const MAGNETIC_DIRECTION: Point = {
   y: FIELD_SCALE * Math.cos(YAW) * Math.sin(PITCH),
 };
 
-export function scaleVector({ x, y }: Point, factor: number): Point {
-  return { x: x * factor, y: y * factor };
-}
-
-/** Returns `point` + `factor` × `direction`. */
-export function offsetPoint(point: Point, direction: Point, factor: number): Point {
-  return { x: point.x + direction.x * factor, y: point.y + direction.y * factor };
-}
-
 /** Returns the canvas point of the model's (x, y, z). */
 export function projectPoint(x: number, y: number = 0, z: number = 0): Point {
   return {

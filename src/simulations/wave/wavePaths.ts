@@ -1,16 +1,10 @@
 import { createPolylinePath, formatPoint } from '../../drawing/paths';
 import { createIndices } from '../../physics/scalars';
+import { offsetPoint, scaleVector } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import { createLobesPath, findLobes, type Lobe, type LobeProfile } from './lobes';
 import { computeField, computeIntensity, type Waveform } from './model';
-import {
-  AXIS_LENGTH,
-  ELECTRIC_DIRECTION,
-  offsetPoint,
-  projectPoint,
-  PROPAGATION_DIRECTION,
-  scaleVector,
-} from './projection';
+import { AXIS_LENGTH, ELECTRIC_DIRECTION, projectPoint, PROPAGATION_DIRECTION } from './projection';
 
 const FIELD_PROFILE: LobeProfile = {
   computeHeight: Math.cos,

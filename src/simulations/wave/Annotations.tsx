@@ -7,6 +7,7 @@ import { createArrowPath, createPolylinePath } from '../../drawing/paths';
 import { Arrow } from '../../drawing/symbols/Arrow';
 import { useViewport } from '../../drawing/viewport';
 import { formatNumber } from '../../i18n/formatQuantity';
+import { offsetPoint } from '../../physics/vectors';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
 import { AXIS_TIP } from './CrossedFields';
@@ -17,7 +18,6 @@ import {
   CANVAS_SIZE,
   ELECTRIC_DIRECTION,
   MAGNETIC_DIRECTION,
-  offsetPoint,
   projectPoint,
   PROPAGATION_DIRECTION,
 } from './projection';
@@ -115,7 +115,7 @@ function getNotice({ store, translate }: WaveProps, group: 'notices' | 'shortNot
     : translate(`${group}.wavefronts`);
 }
 
-export const WaveAnnotations = observer(function WaveAnnotations(props: WaveProps): ReactElement {
+export const Annotations = observer(function Annotations(props: WaveProps): ReactElement {
   const { store } = props;
   const { isPresenting } = useViewport();
   const { speedSymbol, showsPoyntingVector, isMean, notice } = selectValue(() => ({

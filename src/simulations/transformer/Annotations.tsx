@@ -112,7 +112,7 @@ const Badges = observer(function Badges({ store, translate }: TransformerProps):
   );
 });
 
-export function CanvasLabels(props: TransformerProps): ReactElement {
+export function Annotations(props: TransformerProps): ReactElement {
   return (
     <>
       <Badges {...props} />

@@ -1,4 +1,4 @@
-/** The apparatus in the space coordinates of `perspective.ts`. */
+/** The apparatus in the space coordinates of `projection.ts`. */
 
 /** The coil is square. */
 export const COIL_HALF_SIDE = 60;

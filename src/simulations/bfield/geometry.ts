@@ -1,4 +1,5 @@
 import { CANVAS_SIDE } from '../../physics/field/fieldLaw';
+import { offsetAlongAngle } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { Magnet } from './model';
 
@@ -14,10 +15,7 @@ const HANDLE_ANGLES = [0, Math.PI, Math.PI / 2, -Math.PI / 2];
 /** Returns the model position of the rotation handle, which stays on the canvas. */
 export function locateHandle({ x, y, angle }: Magnet): Point {
   const distance = HANDLE_DISTANCE / CANVAS_SIDE;
-  const candidates = HANDLE_ANGLES.map((offset) => ({
-    x: x + distance * Math.cos(angle + offset),
-    y: y + distance * Math.sin(angle + offset),
-  }));
+  const candidates = HANDLE_ANGLES.map((offset) => offsetAlongAngle({ x, y }, angle + offset, distance));
   const isOnCanvas = (point: Point): boolean =>
     Math.min(point.x, point.y, 1 - point.x, 1 - point.y) >= HANDLE_EDGE_MARGIN;
   return candidates.find(isOnCanvas) ?? candidates[0];

@@ -1,11 +1,11 @@
-/** Maps the model's quantities to the lamp's brightness, the particles' position and the graph's cursor. */
+/** Maps the model's quantities to the lamp's brightness and the particles' position. */
+import { exceedsFlashLimit } from '../../drawing/flashLimit';
 import { FULL_TURN } from '../../physics/constants';
 import { computeLogarithmicFraction, createIndices, interpolateLinearly } from '../../physics/scalars';
 import type { SimulationController } from '../../types/simulation';
 import { computeAnimatedAngularFrequency, computePeakFlux, computePower } from './model';
 import type { GeneratorParameters } from './parameters';
 
-const MAXIMUM_FLASHES_PER_SECOND = 3;
 const FLASHES_PER_TURN = 2;
 /** W */
 const HALF_BRIGHTNESS_POWER = 0.01;
@@ -17,9 +17,9 @@ const [MINIMUM_TRAVEL, MAXIMUM_TRAVEL] = [4, 40];
 type Playback = Pick<SimulationController<GeneratorParameters>, 'parameters' | 'speed' | 'isPaused'>;
 
 /** True when anything that pulses with the power or the flux has to be drawn steady instead. */
-export function exceedsFlashLimit({ parameters, speed, isPaused }: Playback): boolean {
+export function isPowerFlashing({ parameters, speed, isPaused }: Playback): boolean {
   const turnsPerSecond = (computeAnimatedAngularFrequency(parameters) * speed) / FULL_TURN;
-  return !isPaused && FLASHES_PER_TURN * turnsPerSecond > MAXIMUM_FLASHES_PER_SECOND;
+  return !isPaused && exceedsFlashLimit(FLASHES_PER_TURN * turnsPerSecond);
 }
 
 /** Returns a brightness from 0 to 1. It saturates, because the peak power ranges from 1 nW to 1 MW. */
@@ -44,14 +44,4 @@ export function computeParticleTravel(parameters: GeneratorParameters, phase: nu
   const peakCharge = (parameters.turnCount * computePeakFlux(parameters)) / parameters.loadResistance;
   const fraction = computeLogarithmicFraction(peakCharge, MINIMUM_CHARGE, MAXIMUM_CHARGE);
   return -interpolateLinearly(MINIMUM_TRAVEL, MAXIMUM_TRAVEL, fraction) * Math.cos(phase);
-}
-
-/** Returns the cursor's true time in seconds. It restarts after the last whole turn that fits in `timeLimit`. */
-export function computeCursorTime(
-  { angularFrequency }: GeneratorParameters,
-  phase: number,
-  timeLimit: number,
-): number {
-  const cycleCount = Math.floor((timeLimit * angularFrequency) / FULL_TURN);
-  return (phase % (cycleCount * FULL_TURN)) / angularFrequency;
 }
