@@ -1,4 +1,4 @@
-import { measureAngle, offsetAlongAngle } from '../physics/vectors';
+import { measureAngle, measureDistance, offsetAlongAngle } from '../physics/vectors';
 import type { Point } from '../types/geometry';
 
 /** Rounds to a tenth of a unit for path text. A non-finite coordinate would throw in the native path parser. */
@@ -49,7 +49,7 @@ export function createCenteredArrowheadPath(center: Point, angle: number, length
 
 /** Returns a subpath for an arrow that is both stroked and filled, or nothing if it is too short to see. */
 export function createArrowPath(start: Point, end: Point, headLength: number): string {
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
+  const length = measureDistance(start, end);
   if (length < 1) {
     return '';
   }

@@ -14,6 +14,10 @@ export function offsetAlongAngle({ x, y }: Point, angle: number, distance: numbe
   return { x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle) };
 }
 
+export function measureDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 /** Returns the direction from `start` to `end`, in radians from +x toward +y. */
 export function measureAngle(start: Point, end: Point): number {
   return Math.atan2(end.y - start.y, end.x - start.x);

@@ -5,6 +5,7 @@ import {
   createParametersArbitrary,
   getExampleState,
   getExplanationFormulas,
+  setParameters,
 } from '../../test/support/simulationFixtures';
 import { fitFormula } from '../components/formula/layOutFormula';
 import { parseFormula } from '../components/formula/parseFormula';
@@ -50,7 +51,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
     .map(([example, parameters, frameCount]) => {
       const store = new SimulationStore(definition);
       store.loadExample(example.key);
-      Object.entries(parameters).forEach(([key, value]) => store.setParameter(key, value));
+      setParameters(store, parameters);
       for (let frame = 0; frame < frameCount; frame++) {
         store.advanceFrame(0.05);
       }
@@ -98,6 +99,12 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
     expect(
       [definition.getFormula(context), ...getExplanationFormulas(definition, context)].join(),
     ).not.toMatch(/[∑∫∮∇∂]|\\text\{d\}\s*t/);
+  });
+
+  test('the Japanese middle-school explanation avoids the field terms of the higher levels', () => {
+    const context = createContext(definition, { level: 'middleSchool', language: 'ja' });
+
+    expect(JSON.stringify(definition.getExplanation(context))).not.toMatch(/電場|磁場|磁束密度/);
   });
 
   test('any reachable state survives a round trip through JSON', () => {

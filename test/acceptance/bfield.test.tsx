@@ -4,7 +4,7 @@ import {
   getLabel,
   getReadout,
   launchSimulation,
-  performAccessibilityAction,
+  performCanvasActions,
   press,
   runTimers,
 } from '../support/appDriver';
@@ -19,7 +19,9 @@ import {
 
 const CENTER = { x: 0.5, y: 0.5 };
 
-const launch = () => launchSimulation('bfield', { catalog: [bfield] });
+function launchMagneticField() {
+  return launchSimulation('bfield', { catalog: [bfield] });
+}
 
 /** Places a magnet at the center, and turns its N pole to the top of the screen with the handle. */
 async function placeUprightMagnet() {
@@ -29,7 +31,7 @@ async function placeUprightMagnet() {
 }
 
 test('acceptance 6: a long press on one of two magnets leaves the other', async () => {
-  await launch();
+  await launchMagneticField();
   await tapCanvas({ x: 0.3, y: 0.5 });
   await tapCanvas({ x: 0.7, y: 0.5 });
 
@@ -40,7 +42,7 @@ test('acceptance 6: a long press on one of two magnets leaves the other', async 
 });
 
 test('the eleventh magnet gets the toast', async () => {
-  await launch();
+  await launchMagneticField();
   await press('example-halbachArray');
   for (const x of [0.1, 0.3, 0.5, 0.7, 0.9]) {
     await tapCanvas({ x, y: 0.9 });
@@ -53,7 +55,7 @@ test('the eleventh magnet gets the toast', async () => {
 });
 
 test('above a magnet that is turned N up, the arrowheads point up', async () => {
-  await launch();
+  await launchMagneticField();
 
   await placeUprightMagnet();
 
@@ -64,7 +66,7 @@ test('above a magnet that is turned N up, the arrowheads point up', async () => 
 });
 
 test('above a magnet that is turned N up, the compass needle settles pointing up', async () => {
-  await launch();
+  await launchMagneticField();
 
   await placeUprightMagnet();
   await runTimers(2000);
@@ -74,7 +76,7 @@ test('above a magnet that is turned N up, the compass needle settles pointing up
 });
 
 test('the N halves of the needles beside a magnet point toward its S end', async () => {
-  await launch();
+  await launchMagneticField();
   await press('example-singleMagnet');
 
   await press('toggle-showsNeedles');
@@ -87,9 +89,9 @@ test('the N halves of the needles beside a magnet point toward its S end', async
 });
 
 test('accessibility actions alone add, turn, move and remove magnets and move the compass', async () => {
-  await launch();
+  await launchMagneticField();
 
-  for (const name of [
+  await performCanvasActions([
     'add-magnet',
     'add-magnet',
     'remove',
@@ -99,9 +101,7 @@ test('accessibility actions alone add, turn, move and remove magnets and move th
     'reverse',
     'move-right',
     'move-probe-right',
-  ]) {
-    await performAccessibilityAction('canvas', name);
-  }
+  ]);
 
   expect(getLabel('canvas')).toMatch(
     /^1 magnet\..* 55% from the left .* north pole 90° .* reads 173 µT\. Its needle points 90°/,

@@ -10,7 +10,8 @@ import {
   press,
   typeParameter,
 } from '../support/appDriver';
-import { getAllText } from '../support/renderedTree';
+import { computeApparentStep } from '../support/displacements';
+import { getAllText, getArrowVector, getPath, getSubpathStarts } from '../support/renderedTree';
 
 const PARTICLE_SPACING = 26;
 
@@ -22,32 +23,12 @@ async function tapCanvas() {
   await act(() => fireGestureHandler(getByGestureTestId('capacitor-tap'), [{ state: State.ACTIVE }]));
 }
 
-function getPath(testID) {
-  return screen.getByTestId(testID).props.d;
-}
-
-/** Returns the start of each subpath. */
-function getSubpathStarts(testID) {
-  return Array.from(getPath(testID).matchAll(/M([\d.]+) ([\d.]+)/g), ([, x, y]) => ({
-    x: Number(x),
-    y: Number(y),
-  }));
-}
-
 /** Returns +1 if the particles in the resistor move toward the capacitor in the next frame, and −1 if away. */
 async function measureFlowSign() {
   const getPosition = () => getSubpathStarts('wire-particles').find(({ x, y }) => y === 30 && x > 200).x;
   const initialX = getPosition();
   await advanceTime(1 / 60);
-  const displacement = getPosition() - initialX;
-  return Math.sign(displacement - PARTICLE_SPACING * Math.round(displacement / PARTICLE_SPACING));
-}
-
-/** Returns +1 if the current's arrow points toward the capacitor, and −1 if away. */
-function getArrowSign() {
-  const [arrow] = screen.getByTestId('current-arrow').children;
-  const [, startX, endX] = /^M([\d.]+) [\d.]+L([\d.]+)/.exec(arrow.props.d);
-  return Math.sign(Number(endX) - Number(startX));
+  return Math.sign(computeApparentStep(getPosition() - initialX, PARTICLE_SPACING));
 }
 
 function countSigns() {
@@ -95,7 +76,7 @@ test.each([
     await press(`example-${exampleKey}`);
 
     expect({
-      arrowSign: getArrowSign(),
+      arrowSign: Math.sign(getArrowVector('current-arrow').x),
       flowSign: await measureFlowSign(),
       isLeverOnBatteryWire: getPath('switch-lever').endsWith(' 30'),
       hasParticlesAtBattery: getSubpathStarts('wire-particles').some(({ x }) => x < 50),

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   advanceFrame,
   advanceTime,
@@ -7,15 +6,12 @@ import {
   press,
   typeParameter,
 } from '../support/appDriver';
-
-function getParticlePath() {
-  return screen.getByTestId('wire-particles').props.d;
-}
+import { computeApparentStep } from '../support/displacements';
+import { getPath, getSubpathStarts } from '../support/renderedTree';
 
 /** Returns the x of one particle on the straight part of the top wire. */
 function getTopWirePosition() {
-  const xs = Array.from(getParticlePath().matchAll(/M([\d.]+) 52h/g), ([, x]) => Number(x));
-  return xs.find((x) => x > 150);
+  return getSubpathStarts('wire-particles').find(({ x, y }) => y === 52 && x > 150).x;
 }
 
 /** Returns the apparent step of the top wire's particles in one frame: the nearest match among evenly spaced particles. */
@@ -23,8 +19,7 @@ async function measureApparentStep(framesPerSecond) {
   const spacing = 26;
   const initialX = getTopWirePosition();
   await advanceTime(1 / framesPerSecond, framesPerSecond);
-  const displacement = getTopWirePosition() - initialX;
-  return displacement - spacing * Math.round(displacement / spacing);
+  return computeApparentStep(getTopWirePosition() - initialX, spacing);
 }
 
 test('acceptance 4: 12 V across 100 Ω reads 0.12 A', async () => {
@@ -36,11 +31,11 @@ test('acceptance 4: 12 V across 100 Ω reads 0.12 A', async () => {
 test('acceptance 4: the particles stop at 0 V', async () => {
   await launchSimulation('circuit');
   await typeParameter('voltage', '0');
-  const initialPath = getParticlePath();
+  const initialPath = getPath('wire-particles');
 
   await advanceTime(0.3);
 
-  expect(getParticlePath()).toBe(initialPath);
+  expect(getPath('wire-particles')).toBe(initialPath);
 });
 
 test('12 V across 1000 Ω reads 12 mA', async () => {

@@ -8,7 +8,7 @@ import {
   getLabel,
   getReadout,
   launchSimulation,
-  performAccessibilityAction,
+  performCanvasActions,
   press,
   runTimers,
 } from '../support/appDriver';
@@ -25,7 +25,9 @@ import {
 const LEFT = { x: 0.3, y: 0.5 };
 const RIGHT = { x: 0.7, y: 0.5 };
 
-const launch = () => launchSimulation('efield', { catalog: [efield] });
+function launchElectricField() {
+  return launchSimulation('efield', { catalog: [efield] });
+}
 
 function getChargeFill(id) {
   const [disc] = screen.getByTestId(`source-${id}`).queryAll(({ type }) => type === 'RNSVGCircle');
@@ -36,18 +38,23 @@ function isNear(point, { x, y }) {
   return Math.hypot(point.x - 400 * x, point.y - 400 * y) < 14;
 }
 
-test('an empty canvas shows the hint, and its frames render nothing', async () => {
-  const app = await launch();
+test('an empty canvas shows the hint', async () => {
+  await launchElectricField();
+
+  expect(screen.getByText('Tap to place')).toBeTruthy();
+});
+
+test('the frames of an empty canvas render nothing', async () => {
+  const app = await launchElectricField();
   const { commitCount } = app;
 
   await advanceTime(0.5);
 
-  expect(screen.getByText('Tap to place')).toBeTruthy();
   expect(app.commitCount).toBe(commitCount);
 });
 
 test('acceptance 2: a tap and a long press place a red + and a blue −, and lines run from + to −', async () => {
-  await launch();
+  await launchElectricField();
 
   await tapCanvas(LEFT);
   await longPressCanvas(RIGHT);
@@ -61,7 +68,7 @@ test('acceptance 2: a tap and a long press place a red + and a blue −, and lin
 });
 
 test('acceptance 3: with 20 charges, a tap adds none and shows the toast', async () => {
-  await launch();
+  await launchElectricField();
   await press('example-parallelPlates');
   await tapCanvas({ x: 0.2, y: 0.1 });
   await tapCanvas({ x: 0.5, y: 0.1 });
@@ -73,7 +80,7 @@ test('acceptance 3: with 20 charges, a tap adds none and shows the toast', async
 });
 
 test('frames that take longer than 24 ms reduce the number of particles', async () => {
-  await launch();
+  await launchElectricField();
   await press('example-parallelPlates');
   const initialCount = getSubpaths('field-particles').length;
 
@@ -83,7 +90,7 @@ test('frames that take longer than 24 ms reduce the number of particles', async 
 });
 
 test('a ring fills while the finger is held', async () => {
-  await launch();
+  await launchElectricField();
   await beginTouch(LEFT);
 
   await runTimers(200);
@@ -93,7 +100,7 @@ test('a ring fills while the finger is held', async () => {
 });
 
 test('the lines follow a dragged charge while the clock is paused', async () => {
-  await launch();
+  await launchElectricField();
   await press('example-dipole');
   await press('toggle-pause');
   const target = { x: 0.2, y: 0.8 };
@@ -106,7 +113,7 @@ test('the lines follow a dragged charge while the clock is paused', async () => 
 });
 
 test('a cancelled drag is a complete undo step', async () => {
-  await launch();
+  await launchElectricField();
   await press('example-dipole');
   const touch = await beginTouch(LEFT);
   await touch.moveTo({ x: 0.2, y: 0.8 });
@@ -119,7 +126,7 @@ test('a cancelled drag is a complete undo step', async () => {
 });
 
 test('the probe 0.25 m above a positive charge reads 144 V/m and 36 V, and points up', async () => {
-  await launch();
+  await launchElectricField();
   await tapCanvas({ x: 0.5, y: 0.5 });
 
   await dragCanvas(getSpritePosition('probe'), { x: 0.5, y: 0.25 });
@@ -129,7 +136,7 @@ test('the probe 0.25 m above a positive charge reads 144 V/m and 36 V, and point
 });
 
 test('the equipotentials of a lone charge are circles at multiples of 10 V', async () => {
-  await launch();
+  await launchElectricField();
   await tapCanvas({ x: 0.5, y: 0.5 });
 
   await press('toggle-showsEquipotentials');
@@ -141,7 +148,7 @@ test('the equipotentials of a lone charge are circles at multiples of 10 V', asy
 });
 
 test('the toolbar changes the sign of the selected charge', async () => {
-  await launch();
+  await launchElectricField();
   await press('example-dipole');
   await tapCanvas(LEFT);
 
@@ -151,9 +158,9 @@ test('the toolbar changes the sign of the selected charge', async () => {
 });
 
 test('accessibility actions alone add, select, move, reverse and remove charges and move the probe', async () => {
-  await launch();
+  await launchElectricField();
 
-  for (const name of [
+  await performCanvasActions([
     'add-negative',
     'add-positive',
     'remove',
@@ -161,9 +168,7 @@ test('accessibility actions alone add, select, move, reverse and remove charges 
     'reverse',
     'move-up',
     'move-probe-down',
-  ]) {
-    await performAccessibilityAction('canvas', name);
-  }
+  ]);
 
   expect(getLabel('canvas')).toBe(
     '1 charge: 1 positive and 0 negative. A positive charge is selected, 50% from the left and 55% from the bottom. ' +

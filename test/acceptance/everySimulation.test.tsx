@@ -20,7 +20,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   const sliderNames = Object.keys(definition.parameters).filter(
     (name) => definition.parameters[name].kind === 'number',
   );
-  const launch = (options = {}) => launchSimulation(type, { catalog: [definition], ...options });
+  const launchDefinition = (options = {}) => launchSimulation(type, { catalog: [definition], ...options });
 
   async function moveAllSliders(end) {
     for (const name of sliderNames) {
@@ -43,7 +43,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   }
 
   test('draws only finite coordinates', async () => {
-    await launch();
+    await launchDefinition();
 
     await visitSetups(async () => {
       await advanceTime(0.5);
@@ -52,7 +52,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   });
 
   test('a steady frame is one small commit', async () => {
-    const app = await launch();
+    const app = await launchDefinition();
 
     await visitSetups(async () => {
       await advanceTime(0.5);
@@ -71,7 +71,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   });
 
   test('requests no frame while paused', async () => {
-    const { services } = await launch();
+    const { services } = await launchDefinition();
     await press(`example-${definition.examples[0].key}`);
 
     await press('toggle-pause');
@@ -80,7 +80,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   });
 
   test('can be changed through accessibility actions alone', async () => {
-    await launch();
+    await launchDefinition();
     const [canvasAction] = screen.getByTestId('canvas').props.accessibilityActions;
     const initialDescription = getLabel('canvas');
 
@@ -92,7 +92,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   });
 
   test('acceptance 9: shows no English on a Japanese device', async () => {
-    await launch({ languageTag: 'ja-JP' });
+    await launchDefinition({ languageTag: 'ja-JP' });
     const texts = [];
 
     await visitSetups(() => texts.push(...getAllText()));

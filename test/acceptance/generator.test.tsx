@@ -6,24 +6,13 @@ import {
   launchSimulation,
   press,
   typeParameter,
+  typeParameters,
 } from '../support/appDriver';
-import { getAllText, measureFrame } from '../support/renderedTree';
-
-/** Returns the absolute vertices of a drawn path. */
-function getVertices(testID) {
-  const matches = screen.getByTestId(testID).props.d.matchAll(/[ML](-?[\d.]+) (-?[\d.]+)/g);
-  return Array.from(matches, ([, x, y]) => ({ x: Number(x), y: Number(y) }));
-}
+import { getAllText, getVertices, measureFrame } from '../support/renderedTree';
 
 function getLampBrightness() {
   const [glow] = screen.getByTestId('lamp').queryAll(({ type }) => type === 'RNSVGCircle');
   return glow.props.fillOpacity;
-}
-
-async function typeParameters(textByName) {
-  for (const [name, text] of Object.entries(textByName)) {
-    await typeParameter(name, text);
-  }
 }
 
 test('the defaults read a 3 V peak, 45 mW and 0.955 Hz', async () => {
@@ -32,21 +21,36 @@ test('the defaults read a 3 V peak, 45 mW and 0.955 Hz', async () => {
   expect(['peakEmf', 'meanPower', 'frequency'].map(getReadout)).toEqual(['3 V', '45 mW', '0.955 Hz']);
 });
 
-test('the readouts, the lamp, the arrows and the cursor all show zero when the flux is greatest', async () => {
-  await launchSimulation('generator');
-  // One step of 0.05 s at this rate turns the coil by 15°, and it starts at 45°.
-  await typeParameter('angularFrequency', String(Math.PI / 12 / 0.05));
+describe('when the flux is greatest', () => {
+  beforeEach(async () => {
+    await launchSimulation('generator');
+    // One step of 0.05 s at this rate turns the coil by 15°, and it starts at 45°.
+    await typeParameter('angularFrequency', String(Math.PI / 12 / 0.05));
+    for (let step = 0; step < 9; step++) {
+      await press('step');
+    }
+  });
 
-  for (let step = 0; step < 9; step++) {
-    await press('step');
-  }
+  test('the power reads zero', () => {
+    expect(getReadout('power')).toBe('0 W');
+  });
 
-  const [cursorTop, cursorDot] = getVertices('graph-cursor-line');
-  const [arrowTail, , , arrowTip] = getVertices('current-arrows');
-  expect(getReadout('power')).toBe('0 W');
-  expect(getLampBrightness()).toBeCloseTo(0, 4);
-  expect(arrowTip).toEqual(arrowTail);
-  expect(cursorDot.y - cursorTop.y).toBeCloseTo(76 / 2, 0);
+  test('the lamp is dark', () => {
+    expect(getLampBrightness()).toBeCloseTo(0, 4);
+  });
+
+  test('the current arrows have no length', () => {
+    const [tail, , , tip] = getVertices('current-arrows');
+
+    expect(tip).toEqual(tail);
+  });
+
+  test('the marker of the cursor is on the time axis', () => {
+    const [paneHeight, markerRadius] = [76, 4];
+    const [cursorTop, markerTop] = getVertices('graph-cursor-line');
+
+    expect(markerTop.y + markerRadius - cursorTop.y).toBeCloseTo(paneHeight / 2, 0);
+  });
 });
 
 test('the rotation arrow passes in front of the axle in the direction that the near side moves', async () => {

@@ -1,16 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { advanceTime, getReadout, launchSimulation, press, typeParameter } from '../support/appDriver';
+import { advanceTime, getReadout, launchSimulation, press, typeParameters } from '../support/appDriver';
+import { getDrawnSign } from '../support/renderedTree';
 
-/** Returns the signs drawn on the upper and lower edges. Only a plus sign has a vertical arm. */
+/** Returns the signs drawn on the upper and lower edges. */
 function getEdgeSigns() {
-  const getSign = (edge) => (screen.getByTestId(`${edge}-edge-charges`).props.d.includes('v') ? '+' : '−');
-  return { upper: getSign('upper'), lower: getSign('lower') };
-}
-
-async function typeParameters(textByName) {
-  for (const [name, text] of Object.entries(textByName)) {
-    await typeParameter(name, text);
-  }
+  return { upper: getDrawnSign('upper-edge-charges'), lower: getDrawnSign('lower-edge-charges') };
 }
 
 test('acceptance 8: switching from holes to electrons changes the sign of the Hall voltage at once', async () => {

@@ -12,7 +12,8 @@ import {
   setAppActive,
   typeParameter,
 } from '../support/appDriver';
-import { getAllText, measureFrame } from '../support/renderedTree';
+import { parsePolylines } from '../support/pathText';
+import { getAllText, getPaths, getVertices, measureFrame } from '../support/renderedTree';
 
 function launchInduction() {
   return launchSimulation('induction', { catalog: [induction] });
@@ -22,17 +23,9 @@ function getStyle(testID) {
   return StyleSheet.flatten(screen.getByTestId(testID).props.style);
 }
 
-function parsePoints(path) {
-  return Array.from(path.matchAll(/(-?[\d.]+) (-?[\d.]+)/g), ([, x, y]) => ({ x: Number(x), y: Number(y) }));
-}
-
 /** Returns where each arrowhead of a path points. Its first vertex is the tip, and its third is the notch. */
 function getArrowDirections(element) {
-  return element.props.d
-    .split('Z')
-    .filter(Boolean)
-    .map(parsePoints)
-    .map(([tip, , notch]) => (tip.y < notch.y ? 'up' : 'down'));
+  return parsePolylines(element.props.d).map(([tip, , notch]) => (tip.y < notch.y ? 'up' : 'down'));
 }
 
 /** Returns what the picture shows of the current, from left to right. */
@@ -40,7 +33,7 @@ function readPicture() {
   const [layer] = ['positive-current', 'negative-current']
     .filter((testID) => getStyle(testID).opacity > 0)
     .map((testID) => screen.getByTestId(testID));
-  const [pivot, tip] = parsePoints(screen.getByTestId('needle').props.d);
+  const [pivot, tip] = getVertices('needle');
   return {
     nearWindings: [...new Set(getArrowDirections(within(layer).getByTestId('winding-arrows')))],
     leads: getArrowDirections(within(layer).getByTestId('lead-arrows')),
@@ -89,8 +82,7 @@ test('passing through reverses the current, the poles and the needle', async () 
 test('the drawn wire runs from the left lead down the near side, as the arrows assume', async () => {
   await launchInduction();
 
-  const [winding] = screen.getByTestId('near-windings').queryAll(({ props }) => props.d !== undefined);
-  const firstLoop = parsePoints(winding.props.d.split('M')[1]);
+  const [firstLoop] = parsePolylines(getPaths('near-windings')[0]);
 
   expect(firstLoop[0].x).toBeLessThan(200);
   expect(firstLoop[0].y).toBeLessThan(firstLoop.at(-1).y);

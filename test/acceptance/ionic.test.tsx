@@ -7,7 +7,8 @@ import {
   press,
   typeParameter,
 } from '../support/appDriver';
-import { getAllText } from '../support/renderedTree';
+import { computeMedianDisplacement } from '../support/displacements';
+import { getAllText, getArrowVector, getDrawnSign, getPath, getSubpathStarts } from '../support/renderedTree';
 
 const BATTERY = { x: 200, y: 32 };
 
@@ -17,29 +18,15 @@ function getReadouts() {
 
 /** Returns the first capture of each match of `pattern` in the path, as a number. */
 function readPathNumbers(testID, pattern) {
-  return Array.from(screen.getByTestId(testID).props.d.matchAll(pattern), ([, text]) => Number(text));
+  return Array.from(getPath(testID).matchAll(pattern), ([, text]) => Number(text));
 }
 
 function getIonXs(species) {
-  return readPathNumbers(`${species}-discs`, /M([\d.]+)/g);
+  return getSubpathStarts(`${species}-discs`).map(({ x }) => x);
 }
 
 function getIonCounts() {
   return ['cation', 'anion'].map((species) => getIonXs(species).length);
-}
-
-/** The median ignores an ion that leaves at one electrode and enters at the other. */
-function computeMedianDisplacement(initialXs, finalXs) {
-  const displacements = finalXs
-    .map((x, index) => x - initialXs[index])
-    .sort((first, second) => first - second);
-  return displacements[Math.floor(displacements.length / 2)];
-}
-
-/** Returns 1 for an arrow that points right, and −1 for one that points left. */
-function getArrowDirection(testID) {
-  const [, startX, endX] = /^M([\d.]+) [\d.]+L([\d.]+)/.exec(screen.getByTestId(testID).children[0].props.d);
-  return Math.sign(endX - startX);
 }
 
 /** Returns the x of the first particle on the top wire that is to the right of `minimumX`. */
@@ -49,11 +36,11 @@ function getWireParticleX(minimumX) {
 }
 
 function describeElectrode(testID) {
-  const { props, children } = screen.getByTestId(testID);
+  const { props } = screen.getByTestId(testID);
   const [translationX] = props.matrix.slice(4);
   return {
     side: translationX < BATTERY.x ? 'left' : 'right',
-    sign: children.at(-1).props.d.includes('v') ? '+' : '−',
+    sign: getDrawnSign(testID),
   };
 }
 
@@ -76,7 +63,7 @@ test('the field points from the positive anode, on the left, to the negative cat
 
   expect(describeElectrode('anode')).toEqual({ side: 'left', sign: '+' });
   expect(describeElectrode('cathode')).toEqual({ side: 'right', sign: '−' });
-  expect(getArrowDirection('field-arrow')).toBe(1);
+  expect(Math.sign(getArrowVector('field-arrow').x)).toBe(1);
 });
 
 test('the long plate of the battery, its positive terminal, is on the side of the anode', async () => {
@@ -117,7 +104,7 @@ test('the current in both wires and its arrow run left, from the cathode through
   await advanceFrame();
 
   expect(getParticleXs().map((x, index) => Math.sign(x - initialXs[index]))).toEqual([-1, -1]);
-  expect(getArrowDirection('current-arrow')).toBe(-1);
+  expect(Math.sign(getArrowVector('current-arrow').x)).toBe(-1);
 });
 
 test('a higher concentration adds cations and anions in equal numbers, also while paused', async () => {

@@ -1,17 +1,10 @@
-import { screen } from '@testing-library/react-native';
 import { advanceTime, getReadout, launchSimulation, press, typeParameter } from '../support/appDriver';
-import { getAllText } from '../support/renderedTree';
-
-function getFluxPath() {
-  return screen.getByTestId('flux-arrowheads').props.d;
-}
+import { getAllText, getPath, getVertices } from '../support/renderedTree';
 
 /** Returns +1 when the first arrowhead of the top yoke points to the right, and −1 when it points to the left. */
 function getFluxDirection() {
-  const [tipX, , barbX] = getFluxPath()
-    .match(/[\d.]+/g)
-    .map(Number);
-  return Math.sign(tipX - barbX);
+  const [tip, barb] = getVertices('flux-arrowheads');
+  return Math.sign(tip.x - barb.x);
 }
 
 test('acceptance 7: 100 V on 100:50 turns reads V₂ = 50 V and I₁/I₂ = 0.5', async () => {
@@ -65,12 +58,12 @@ test('the flux reverses after half of the two-second cycle', async () => {
 test('a change of frequency at the same peak flux does not make the picture jump', async () => {
   await launchSimulation('transformer');
   await advanceTime(0.4);
-  const initialPath = getFluxPath();
+  const initialPath = getPath('flux-arrowheads');
 
   await typeParameter('frequency', '100');
   await typeParameter('primaryVoltage', '200');
 
-  expect(getFluxPath()).toBe(initialPath);
+  expect(getPath('flux-arrowheads')).toBe(initialPath);
 });
 
 test('the badge includes the playback speed', async () => {

@@ -9,19 +9,15 @@ import {
   press,
   typeParameter,
 } from '../support/appDriver';
-import { getAllText, measureFrame } from '../support/renderedTree';
+import { getAllText, getPath, getSubpathStarts, measureFrame } from '../support/renderedTree';
 
 function launchWave() {
   return launchSimulation('wave', { catalog: [wave] });
 }
 
-function getPath(testID) {
-  return screen.getByTestId(testID).props.d;
-}
-
 /** Returns the canvas x at which each subpath starts. */
 function getSubpathXs(testID) {
-  return Array.from(getPath(testID).matchAll(/M([\d.]+) /g), ([, x]) => Number(x));
+  return getSubpathStarts(testID).map(({ x }) => x);
 }
 
 function getMarkerWidth() {

@@ -74,8 +74,20 @@ export async function typeParameter(name, text) {
   await fireEvent(screen.getByTestId('parameter-input'), 'submitEditing');
 }
 
+export async function typeParameters(textByName) {
+  for (const [name, text] of Object.entries(textByName)) {
+    await typeParameter(name, text);
+  }
+}
+
 export async function performAccessibilityAction(testID, actionName) {
   await fireEvent(screen.getByTestId(testID), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function performCanvasActions(actionNames) {
+  for (const actionName of actionNames) {
+    await performAccessibilityAction('canvas', actionName);
+  }
 }
 
 export function getLabel(testID) {

@@ -2,9 +2,41 @@
 import { isDeepStrictEqual } from 'node:util';
 import { screen } from '@testing-library/react-native';
 import { advanceFrame } from './appDriver';
+import { parsePolylines, parseVertices } from './pathText';
 
 export function getHostElements() {
   return screen.container.queryAll(() => true);
+}
+
+export function getPath(testID) {
+  return screen.getByTestId(testID).props.d;
+}
+
+/** Returns the path text of the element, or of each path inside it. */
+export function getPaths(testID) {
+  return screen
+    .getByTestId(testID)
+    .queryAll(({ props }) => props.d !== undefined, { includeSelf: true })
+    .map(({ props }) => props.d);
+}
+
+export function getVertices(testID) {
+  return parseVertices(getPath(testID));
+}
+
+export function getSubpathStarts(testID) {
+  return parsePolylines(getPath(testID)).map(([start]) => start);
+}
+
+/** Returns the first segment of the element's first path, which in an arrow runs from its tail to its tip. */
+export function getArrowVector(testID) {
+  const [tail, tip] = parseVertices(getPaths(testID)[0]);
+  return { x: tip.x - tail.x, y: tip.y - tail.y };
+}
+
+/** Returns the sign that the element's last path draws. Only a plus sign has a vertical arm. */
+export function getDrawnSign(testID) {
+  return getPaths(testID).at(-1).includes('v') ? '+' : '−';
 }
 
 function isSvgElement(element) {

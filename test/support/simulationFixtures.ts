@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { createLocalization } from '../../src/i18n/createLocalization';
 import { createDefaultState, createExampleState } from '../../src/stores/simulationStates';
+import { SimulationStore } from '../../src/stores/SimulationStore';
 
 function createValueArbitrary(parameter) {
   switch (parameter.kind) {
@@ -32,6 +33,17 @@ export function createParametersArbitrary(parameterDefinitions) {
   return fc.record(Object.fromEntries(entries), { noNullPrototype: true });
 }
 
+/** Changes the parameters one at a time, as a user does. */
+export function setParameters(store, parameters) {
+  Object.entries(parameters).forEach(([key, value]) => store.setParameter(key, value));
+}
+
+export function createStore(definition, parameters = {}) {
+  const store = new SimulationStore(definition);
+  setParameters(store, parameters);
+  return store;
+}
+
 export function getExampleState(definition, exampleKey) {
   return createExampleState(
     definition,
@@ -42,6 +54,14 @@ export function getExampleState(definition, exampleKey) {
 /** Returns the state of the example that the question of `level` links to. */
 export function getQuestionState(definition, level) {
   return getExampleState(definition, definition.questions[level].exampleKey);
+}
+
+/** Returns a quantity in the example of the question of `level`, divided by its value at the default parameters. */
+export function computeQuestionRatio(definition, level, computeQuantity) {
+  return (
+    computeQuantity(getQuestionState(definition, level).parameters) /
+    computeQuantity(createDefaultState(definition).parameters)
+  );
 }
 
 /** Returns the argument of `getFormula`, `getExplanation` and `describeState`. `parameters` override the defaults. */
@@ -63,6 +83,11 @@ export function createContext(
 /** Returns the substituted values and other upright text of a formula, in order. */
 export function getFormulaValues(source) {
   return Array.from(source.matchAll(/\\text\{([^}]*)\}/g), ([, text]) => text);
+}
+
+/** Returns the substituted values of a formula, without upright subscripts or the d of a derivative. */
+export function getNumericValues(source) {
+  return getFormulaValues(source).filter((text) => /\d/.test(text));
 }
 
 /** Returns the formula sources of an explanation. */

@@ -9,8 +9,8 @@ import {
 import { measureDeviation } from '../../../test/support/fieldReference';
 import { COULOMB_LAW } from '../../physics/field/coulombLaw';
 import { DIPOLE_LAW } from '../../physics/field/dipoleLaw';
-import { measureDistance } from '../../physics/field/points';
 import { createIndices } from '../../physics/scalars';
+import { measureDistance } from '../../physics/vectors';
 import { FieldRenderer } from './FieldRenderer';
 import { createParticlePath } from './particlePath';
 

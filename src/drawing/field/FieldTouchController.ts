@@ -5,7 +5,8 @@ import {
   moveSource,
   type PlacedSource,
 } from '../../physics/field/arrangement';
-import { findNearestPoint, measureDistance } from '../../physics/field/points';
+import { findNearestPoint } from '../../physics/field/findNearestPoint';
+import { measureDistance } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { ColorName } from '../../types/palette';
 import type { FieldController } from './types';

@@ -1,6 +1,7 @@
 import type { Contour } from '../../physics/field/contours';
-import { findNearestPoint, measureDistance } from '../../physics/field/points';
+import { findNearestPoint } from '../../physics/field/findNearestPoint';
 import { type FieldLine, getLineLength, getLinePoint } from '../../physics/field/traceFieldLine';
+import { measureDistance } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 
 /** Field paths are in quarter-pixel integers: whole pixels wobble, and formatting decimals is slow. */

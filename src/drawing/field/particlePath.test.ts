@@ -1,7 +1,8 @@
 import { CANVAS_BOUNDS, createChargeLayout } from '../../../bench/fieldLayouts';
 import { parsePathPoints } from '../../../test/support/fieldFixtures';
 import { COULOMB_LAW } from '../../physics/field/coulombLaw';
-import { findNearestPoint, measureDistance } from '../../physics/field/points';
+import { findNearestPoint } from '../../physics/field/findNearestPoint';
+import { measureDistance } from '../../physics/vectors';
 import { FieldRenderer } from './FieldRenderer';
 import { createParticlePath } from './particlePath';
 

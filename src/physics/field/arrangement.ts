@@ -1,7 +1,8 @@
 import { z, type ZodType } from 'zod';
 import type { Point } from '../../types/geometry';
 import { clamp, createIndices } from '../scalars';
-import { findNearestPoint, measureDistance } from './points';
+import { measureDistance } from '../vectors';
+import { findNearestPoint } from './findNearestPoint';
 
 /** Positions are fractions of the canvas's side, from its lower left corner, with y up. */
 export interface PlacedSource extends Point {

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { CANVAS_BOUNDS } from '../../../bench/fieldLayouts';
 import { DIPOLE_LAYOUTS } from '../../../test/support/fieldFixtures';
+import { measureDistance } from '../vectors';
 import { COULOMB_LAW } from './coulombLaw';
 import { DIPOLE_LAW } from './dipoleLaw';
-import { findNearestPoint, measureDistance } from './points';
+import { findNearestPoint } from './findNearestPoint';
 import { traceFieldLines } from './traceFieldLines';
 
 const STEP_LIMITS = { turnAngle: 0.06, distanceFraction: 0.45 };

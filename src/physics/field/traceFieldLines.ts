@@ -1,6 +1,6 @@
 import type { Point } from '../../types/geometry';
 import type { TraceDirection } from './fieldLaw';
-import { findNearestPoint } from './points';
+import { findNearestPoint } from './findNearestPoint';
 import { type FieldLine, traceFieldLine, type TraceSetup } from './traceFieldLine';
 
 /** A seed has no line where other sources cancel more of its own source's field than leaves this fraction. */

@@ -6,8 +6,7 @@ import {
 } from '../../drawing/field/fieldActions';
 import type { CanvasHandle, TouchRules } from '../../drawing/field/FieldTouchController';
 import { findSelectedSource, removeSource, updateSource } from '../../physics/field/arrangement';
-import { measureDistance } from '../../physics/field/points';
-import { measureAngle } from '../../physics/vectors';
+import { measureAngle, measureDistance } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { CanvasAction } from '../../types/simulation';
 import { isTouchingMagnet, locateHandle } from './geometry';

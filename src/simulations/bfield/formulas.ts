@@ -10,9 +10,8 @@ import {
 import { VACUUM_PERMEABILITY } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
 import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
-import { measureDistance } from '../../physics/field/points';
 import { wrapToPeriod } from '../../physics/scalars';
-import { measureAngle } from '../../physics/vectors';
+import { measureAngle, measureDistance } from '../../physics/vectors';
 import type { ExplanationLevel } from '../../types/explanation';
 import { CANVAS_WIDTH, computeCompassReading, type MagneticModel } from './model';
 import type { MagneticContext } from './types';

@@ -1,7 +1,7 @@
 import {
   createContext,
   getExplanationFormulas,
-  getFormulaValues,
+  getNumericValues,
   getQuestionState,
 } from '../../../test/support/simulationFixtures';
 import { capacitor } from '.';
@@ -45,11 +45,6 @@ describe('with 20 kΩ, 50 µF and 10 V, 1 s after the start', () => {
   const CHARGE = ['50 µF', '6.32 V', '316 µC'];
   const CURRENT = ['3.68 V', '20 kΩ', '184 µA'];
 
-  /** Omits the upright d of derivatives and integrals. */
-  function getValues(source) {
-    return getFormulaValues(source).filter((text) => text !== 'd');
-  }
-
   test.each([
     ['middleSchool', TIME_CONSTANT],
     ['highSchool', TIME_CONSTANT],
@@ -57,7 +52,7 @@ describe('with 20 kΩ, 50 µF and 10 V, 1 s after the start', () => {
   ])('the %s formula under the canvas shows the values', (level, expectedValues) => {
     const source = capacitor.getFormula(createContext(capacitor, { level, parameters, model }));
 
-    expect(getValues(source)).toEqual(expectedValues);
+    expect(getNumericValues(source)).toEqual(expectedValues);
   });
 
   test.each([
@@ -70,7 +65,7 @@ describe('with 20 kΩ, 50 µF and 10 V, 1 s after the start', () => {
       createContext(capacitor, { level, parameters, model }),
     );
 
-    expect(formulas.flatMap(getValues)).toEqual(expectedValues);
+    expect(formulas.flatMap(getNumericValues)).toEqual(expectedValues);
   });
 });
 

@@ -1,8 +1,8 @@
 import {
+  computeQuestionRatio,
   createContext,
   getExplanationFormulas,
   getFormulaValues,
-  getQuestionState,
 } from '../../../test/support/simulationFixtures';
 import { circuit } from '.';
 import { computeCurrent, computePower } from './model';
@@ -14,9 +14,7 @@ test.each([
   ['highSchool', computePower],
   ['university', computePower],
 ])('the correct %s answer is what the model does in the linked example', (level, computeQuantity) => {
-  const ratio =
-    computeQuantity(getQuestionState(circuit, level).parameters) /
-    computeQuantity({ voltage: 12, resistance: 100 });
+  const ratio = computeQuestionRatio(circuit, level, computeQuantity);
 
   expect(ratio).toBeCloseTo(RATIO_BY_ANSWER[circuit.questions[level].correctAnswerKey]);
 });

@@ -1,6 +1,6 @@
 import { addSource, getMoveActions, getSelectionActions } from '../../drawing/field/fieldActions';
 import type { TouchRules } from '../../drawing/field/FieldTouchController';
-import { measureDistance } from '../../physics/field/points';
+import { measureDistance } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 import type { CanvasAction } from '../../types/simulation';
 import { type Charge, MAXIMUM_CHARGE_COUNT, reverseCharge } from './model';

@@ -3,7 +3,7 @@ import { ABSENT_VALUE, formatQuantity, formatScientific } from '../../i18n/forma
 import { COULOMB_CONSTANT } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
 import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
-import { measureDistance } from '../../physics/field/points';
+import { measureDistance } from '../../physics/vectors';
 import type { ExplanationLevel } from '../../types/explanation';
 import {
   CANVAS_WIDTH,

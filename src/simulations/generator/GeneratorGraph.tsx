@@ -7,6 +7,7 @@ import { Graph } from '../../components/graph/Graph';
 import { GraphTrace } from '../../components/graph/overlays';
 import { createTracePath, type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
 import { ParameterToggle } from '../../components/parameters/ParameterToggle';
+import { createCirclePath } from '../../drawing/paths';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { removeRoundingError } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
@@ -85,11 +86,6 @@ const EmfTrace = observer(function EmfTrace({ store, emfPlot, intervalCount }: O
   );
 });
 
-function createMarkerPath(x: number, y: number): string {
-  const halfCircle = `a${MARKER_RADIUS} ${MARKER_RADIUS} 0 0 0 0`;
-  return `M${x} ${y}m0 ${-MARKER_RADIUS}${halfCircle} ${2 * MARKER_RADIUS}${halfCircle} ${-2 * MARKER_RADIUS}`;
-}
-
 /** A vertical line with a dot on each curve, as one node. */
 const Cursor = observer(function Cursor({ store, emfPlot, fluxPlot }: OverlayProps): ReactElement {
   const { onSurface } = usePalette();
@@ -98,9 +94,12 @@ const Cursor = observer(function Cursor({ store, emfPlot, fluxPlot }: OverlayPro
     emfPlot,
     computeCursorTime(model.phase, computeFrequency(parameters), emfPlot.xAxis.maximum),
   );
-  const emfMarker = createMarkerPath(x, projectY(emfPlot, computeEmf(parameters, model.phase)));
+  const emfMarker = createCirclePath(
+    { x, y: projectY(emfPlot, computeEmf(parameters, model.phase)) },
+    MARKER_RADIUS,
+  );
   const fluxMarker = parameters.showsFlux
-    ? createMarkerPath(x, projectY(fluxPlot, computeFlux(parameters, model.phase)))
+    ? createCirclePath({ x, y: projectY(fluxPlot, computeFlux(parameters, model.phase)) }, MARKER_RADIUS)
     : '';
   return (
     <Path

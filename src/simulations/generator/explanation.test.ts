@@ -1,24 +1,18 @@
 import {
+  computeQuestionRatio,
   createContext,
   getExplanationFormulas,
-  getFormulaValues,
+  getNumericValues,
   getQuestionState,
 } from '../../../test/support/simulationFixtures';
 import { generator } from '.';
 import { computeEmf, computeFlux, computeFrequency, computeMeanTorque, computePeakEmf } from './model';
 
-const DEFAULTS = createContext(generator).parameters;
-
-/** Returns a quantity in the example of the question of `level`, relative to its value at the defaults. */
-function computeRatio(level, computeQuantity) {
-  return computeQuantity(getQuestionState(generator, level).parameters) / computeQuantity(DEFAULTS);
-}
-
 test('the correct middleSchool answer is what the model does in the linked example', () => {
   const changesByAnswer = { lower: [true, false], lessFrequent: [false, true], both: [true, true] };
 
   const changes = [computePeakEmf, computeFrequency].map(
-    (computeQuantity) => computeRatio('middleSchool', computeQuantity) < 1,
+    (computeQuantity) => computeQuestionRatio(generator, 'middleSchool', computeQuantity) < 1,
   );
 
   expect(changes).toEqual(changesByAnswer[generator.questions.middleSchool.correctAnswerKey]);
@@ -45,7 +39,7 @@ test('the example of the highSchool question has the peak that the question stat
 test('the correct university answer is what the model does in the linked example', () => {
   const ratioByAnswer = { doubles: 2, unchanged: 1, halves: 0.5 };
 
-  expect(computeRatio('university', computeMeanTorque)).toBeCloseTo(
+  expect(computeQuestionRatio(generator, 'university', computeMeanTorque)).toBeCloseTo(
     ratioByAnswer[generator.questions.university.correctAnswerKey],
   );
 });
@@ -57,17 +51,12 @@ describe('with 200 turns in 1 T at 10 rad/s into 50 Ω, at 30°', () => {
   };
   const peakValues = ['200', '1 T', '0.01 m²', '10 rad/s', '20 V'];
 
-  /** The upright d of a derivative and upright subscripts are not values. */
-  function getValues(sources) {
-    return sources.flatMap(getFormulaValues).filter((text) => /\d/.test(text));
-  }
-
   test.each([
     ['middleSchool', ['20 V']],
     ['highSchool', ['20 V', '4 W']],
     ['university', ['20 V']],
   ])('the %s formula under the canvas shows the values', (level, expectedValues) => {
-    expect(getValues([generator.getFormula(createContext(generator, { level, ...state }))])).toEqual(
+    expect(getNumericValues(generator.getFormula(createContext(generator, { level, ...state })))).toEqual(
       expectedValues,
     );
   });
@@ -78,7 +67,9 @@ describe('with 200 turns in 1 T at 10 rad/s into 50 Ω, at 30°', () => {
     ['university', ['8.66 mWb', '20 V', ...peakValues, '2 W', '4 W', '0.4 N·m']],
   ])('the %s explanation shows the values', (level, expectedValues) => {
     expect(
-      getValues(getExplanationFormulas(generator, createContext(generator, { level, ...state }))),
+      getExplanationFormulas(generator, createContext(generator, { level, ...state })).flatMap(
+        getNumericValues,
+      ),
     ).toEqual(expectedValues);
   });
 });
@@ -89,12 +80,4 @@ test('the description of the canvas does not change with the phase', () => {
   );
 
   expect(first).toBe(second);
-});
-
-test('the Japanese middle-school explanation avoids the terms of the higher levels', () => {
-  const explanation = generator.getExplanation(
-    createContext(generator, { level: 'middleSchool', language: 'ja' }),
-  );
-
-  expect(JSON.stringify(explanation)).not.toMatch(/磁場|磁束密度/);
 });

@@ -1,5 +1,6 @@
 /** Reads directions and occlusion back from the paths that are drawn. Canvas y is down, and the axle is at x = 200. */
 import fc from 'fast-check';
+import { parsePolylines } from '../../../test/support/pathText';
 import { createParametersArbitrary } from '../../../test/support/simulationFixtures';
 import { computeStrandCount, createCoilHalves } from './coilGeometry';
 import { createCurrentArrowPath } from './currentArrows';
@@ -12,19 +13,6 @@ const RING_BOUNDARY_Y = 222;
 const STRAND_COUNT = 3;
 /** Two phases in each quadrant. */
 const PHASES = [0.3, 1.2, 1.9, 2.8, 3.5, 4.4, 5, 6];
-
-/** Returns the vertices of each polyline in `path`. */
-function parsePolylines(path) {
-  return path
-    .split('M')
-    .slice(1)
-    .map((subpath) =>
-      Array.from(`L${subpath}`.matchAll(/L(-?[\d.]+) (-?[\d.]+)/g), ([, x, y]) => ({
-        x: Number(x),
-        y: Number(y),
-      })),
-    );
-}
 
 /** Returns the vector from the tail to the tip of the far side's, the near side's and the load's arrow. */
 function getArrowVectors(phase) {

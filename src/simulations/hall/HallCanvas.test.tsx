@@ -1,5 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { createContext } from '../../../test/support/simulationFixtures';
+import { computeMedianDisplacement } from '../../../test/support/displacements';
+import { parsePolylines, parseVertices } from '../../../test/support/pathText';
+import { getArrowVector, getDrawnSign, getPath, getPaths } from '../../../test/support/renderedTree';
+import { createContext, setParameters } from '../../../test/support/simulationFixtures';
 import { hall } from '.';
 import { SimulationStore } from '../../stores/SimulationStore';
 import { HallCanvas } from './HallCanvas';
@@ -14,7 +17,7 @@ async function renderCanvas(parameters = {}, { isPaused = false } = {}) {
   const store = new SimulationStore(hall);
   store.setPaused(isPaused);
   await render(<HallCanvas store={store} translate={translate} />);
-  await act(() => Object.entries(parameters).forEach(([key, value]) => store.setParameter(key, value)));
+  await act(() => setParameters(store, parameters));
   return store;
 }
 
@@ -22,51 +25,27 @@ function advanceClock(store, seconds) {
   return act(() => store.advanceFrame(seconds));
 }
 
-/** Returns the path text of the element, or of each path inside it. */
-function getPaths(testID) {
-  return screen
-    .getByTestId(testID)
-    .queryAll(({ props }) => props.d !== undefined, { includeSelf: true })
-    .map(({ props }) => props.d);
-}
-
-function parsePoints(path) {
-  return Array.from(path.matchAll(/[ML](-?[\d.]+) (-?[\d.]+)/g), ([, x, y]) => ({
-    x: Number(x),
-    y: Number(y),
-  }));
-}
-
-/** Returns the first segment of a path, which in an arrow runs from its tail to its tip. */
-function getVector(testID) {
-  const [start, end] = parsePoints(getPaths(testID)[0]);
-  return { x: end.x - start.x, y: end.y - start.y };
-}
-
 function getDirection(testID) {
-  const { x, y } = getVector(testID);
+  const { x, y } = getArrowVector(testID);
   return [Math.sign(x), Math.sign(y)];
-}
-
-/** Only a plus sign has a vertical arm. */
-function getDrawnSign(testID) {
-  return getPaths(testID).at(-1).includes('v') ? '+' : '−';
 }
 
 /** Returns the median step of the carriers in `seconds`, which ignores those that wrap around or rest on an edge. */
 async function measureCarrierStep(store, seconds) {
-  const starts = parsePoints(getPaths('carriers')[0]);
+  const starts = parseVertices(getPaths('carriers')[0]);
   await advanceClock(store, seconds);
-  const ends = parsePoints(getPaths('carriers')[0]);
-  const getMedian = (axis) =>
-    ends.map((end, index) => end[axis] - starts[index][axis]).sort((a, b) => a - b)[
-      Math.floor(ends.length / 2)
-    ];
-  return { x: getMedian('x'), y: getMedian('y') };
+  const ends = parseVertices(getPaths('carriers')[0]);
+  const [x, y] = ['x', 'y'].map((axis) =>
+    computeMedianDisplacement(
+      starts.map((point) => point[axis]),
+      ends.map((point) => point[axis]),
+    ),
+  );
+  return { x, y };
 }
 
 function measureForceRatio() {
-  return -getVector('electric-force').y / getVector('magnetic-force').y;
+  return -getArrowVector('electric-force').y / getArrowVector('magnetic-force').y;
 }
 
 describe.each`
@@ -149,7 +128,7 @@ test.each([1, -1])(
   'the arrow of fieldSign %i runs along the thickness, toward the front if positive',
   async (fieldSign) => {
     await renderCanvas({ fieldSign });
-    const [field, frontToBack] = ['field-arrow', 'thickness-dimension'].map(getVector);
+    const [field, frontToBack] = ['field-arrow', 'thickness-dimension'].map(getArrowVector);
 
     const cosine =
       (field.x * frontToBack.x + field.y * frontToBack.y) /
@@ -161,7 +140,7 @@ test.each([1, -1])(
 
 test('a thicker slab is drawn deeper', async () => {
   const store = await renderCanvas();
-  const getBackEdgeY = () => Math.min(...parsePoints(getPaths('slab-top')[0]).map(({ y }) => y));
+  const getBackEdgeY = () => Math.min(...parseVertices(getPaths('slab-top')[0]).map(({ y }) => y));
   const initialY = getBackEdgeY();
 
   await act(() => store.setParameter('thickness', 1e-3));
@@ -177,8 +156,8 @@ test('the two contacts are directly opposite each other', async () => {
 
 test('the lead from the lower contact ends at the + terminal', async () => {
   await renderCanvas();
-  const [terminal] = parsePoints(getPaths('positive-terminal')[0]);
-  const leads = getPaths('voltmeter-leads')[0].split(/(?=M)/).map(parsePoints);
+  const [terminal] = parseVertices(getPaths('positive-terminal')[0]);
+  const leads = parsePolylines(getPath('voltmeter-leads'));
 
   const lead = leads.find(
     (points) => Math.hypot(points.at(-1).x - terminal.x, points.at(-1).y - terminal.y) < 30,

@@ -1,3 +1,4 @@
+import { createStore } from '../../../test/support/simulationFixtures';
 import { SimulationStore } from '../../stores/SimulationStore';
 import { induction } from '.';
 import { playPass } from './actions';
@@ -5,8 +6,7 @@ import { computePeakEmf } from './measurement';
 import { getEmf, getMeasurement } from './model';
 
 function startPass(passName = 'slowPass', parameters = {}) {
-  const store = new SimulationStore(induction);
-  Object.entries(parameters).forEach(([name, value]) => store.setParameter(name, value));
+  const store = createStore(induction, parameters);
   playPass(store, passName);
   return store;
 }

@@ -1,31 +1,21 @@
 import {
+  computeQuestionRatio,
   createContext,
   getExampleState,
   getExplanationFormulas,
-  getFormulaValues,
-  getQuestionState,
+  getNumericValues,
 } from '../../../test/support/simulationFixtures';
 import { ionic } from '.';
 import { computeConductivity, computeDriftVelocity } from './electrolyte';
 
-const DEFAULTS = { voltage: 5, concentration: 100, mobility: 5e-8, temperature: 298 };
 const DRIFT_RATIO_BY_ANSWER = { tenth: 0.1, halves: 0.5, unchanged: 1, doubles: 2, tenfold: 10 };
 /** The ratios of the drift velocity and of the conductivity. */
 const RATIOS_BY_ANSWER = { neitherChanges: [1, 1], driftDoubles: [2, 1], conductivityDoubles: [1, 2] };
 
-/** Omits upright subscripts, such as the d of the drift velocity. */
-function getNumericValues(source) {
-  return getFormulaValues(source).filter((text) => /\d/.test(text));
-}
-
-function computeExampleRatio(level, computeQuantity) {
-  return computeQuantity(getQuestionState(ionic, level).parameters) / computeQuantity(DEFAULTS);
-}
-
 test.each(['middleSchool', 'highSchool'])(
   'the correct %s answer is what the model does in the linked example',
   (level) => {
-    expect(computeExampleRatio(level, computeDriftVelocity)).toBeCloseTo(
+    expect(computeQuestionRatio(ionic, level, computeDriftVelocity)).toBeCloseTo(
       DRIFT_RATIO_BY_ANSWER[ionic.questions[level].correctAnswerKey],
     );
   },
@@ -35,7 +25,7 @@ test('the correct university answer is what the model does in the linked example
   const expectedRatios = RATIOS_BY_ANSWER[ionic.questions.university.correctAnswerKey];
 
   const ratios = [computeDriftVelocity, computeConductivity].map((computeQuantity) =>
-    computeExampleRatio('university', computeQuantity),
+    computeQuestionRatio(ionic, 'university', computeQuantity),
   );
 
   expect(ratios).toEqual(expectedRatios.map((ratio) => expect.closeTo(ratio)));

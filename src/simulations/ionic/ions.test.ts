@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createParametersArbitrary } from '../../../test/support/simulationFixtures';
+import { measureDistance } from '../../physics/vectors';
 import { computePairCount, IMMERSION_DEPTH, locateIons } from './ions';
 import { advanceIonic, INITIAL_MODEL } from './model';
 import { PARAMETERS } from './parameters';
@@ -24,10 +25,6 @@ function listIons(model, parameters, pairCount = computePairCount(parameters)) {
 
 function sumScales(ions) {
   return ions.reduce((sum, { scale }) => sum + scale, 0);
-}
-
-function measureDistance(first, second) {
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** Returns the length of the first ion's path over 100 rad of thermal phase, without drift. */

@@ -1,20 +1,16 @@
 import {
+  computeQuestionRatio,
   createContext,
   getExplanationFormulas,
   getFormulaValues,
+  getNumericValues,
   getQuestionState,
 } from '../../../test/support/simulationFixtures';
 import { transformer } from '.';
 import { computePeakFlux, computeWindings } from './model';
 
-const DEFAULTS = createContext(transformer).parameters;
 const RATIO_BY_ANSWER = { halved: 0.5, unchanged: 1, doubled: 2, quadrupled: 4 };
 const FLUX_AND_VOLTAGE_RATIOS_BY_ANSWER = { fluxHalved: [0.5, 1], voltageDoubled: [1, 2], unchanged: [1, 1] };
-
-/** Returns a quantity in the example of the question at `level`, divided by its default value. */
-function measureRatio(level, computeQuantity) {
-  return computeQuantity(getQuestionState(transformer, level).parameters) / computeQuantity(DEFAULTS);
-}
 
 test('the correct middleSchool answer is the secondary voltage of the linked example', () => {
   const { secondary } = computeWindings(getQuestionState(transformer, 'middleSchool').parameters);
@@ -24,15 +20,23 @@ test('the correct middleSchool answer is the secondary voltage of the linked exa
 });
 
 test('the correct highSchool answer is what the primary current does in the linked example', () => {
-  const ratio = measureRatio('highSchool', (parameters) => computeWindings(parameters).primary.current);
+  const ratio = computeQuestionRatio(
+    transformer,
+    'highSchool',
+    (parameters) => computeWindings(parameters).primary.current,
+  );
 
   expect(ratio).toBe(RATIO_BY_ANSWER[transformer.questions.highSchool.correctAnswerKey]);
 });
 
 test('the correct university answer is what the flux and the secondary voltage do in the linked example', () => {
   const ratios = [
-    measureRatio('university', computePeakFlux),
-    measureRatio('university', (parameters) => computeWindings(parameters).secondary.voltage),
+    computeQuestionRatio(transformer, 'university', computePeakFlux),
+    computeQuestionRatio(
+      transformer,
+      'university',
+      (parameters) => computeWindings(parameters).secondary.voltage,
+    ),
   ];
 
   expect(ratios).toEqual(
@@ -65,7 +69,7 @@ describe('at 20 V, 60 Hz, 30:120 turns and 160 Ω', () => {
     ['university', '120, 30, 4, 2.5 mWb, 0.25, 40 W, 10 Ω'],
   ])('the %s explanation shows the values', (level, expectedValues) => {
     const formulas = getExplanationFormulas(transformer, createContext(transformer, { level, parameters }));
-    const values = formulas.flatMap(getFormulaValues).filter((text) => /\d/.test(text));
+    const values = formulas.flatMap(getNumericValues);
 
     expect(values.join(', ')).toBe(expectedValues);
   });

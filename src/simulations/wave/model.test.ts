@@ -1,18 +1,11 @@
 import fc from 'fast-check';
-import { createParametersArbitrary } from '../../../test/support/simulationFixtures';
-import { SimulationStore } from '../../stores/SimulationStore';
+import { createParametersArbitrary, createStore } from '../../../test/support/simulationFixtures';
 import { wave } from '.';
 import { advanceWave, computeField, computeIntensity, computePeriod, computeWaveSpeed } from './model';
 import { PARAMETERS } from './parameters';
 
 const anyParameters = createParametersArbitrary(PARAMETERS);
 const anyPosition = fc.double({ min: 0, max: 2, noNaN: true });
-
-function createStore(parameters) {
-  const store = new SimulationStore(wave);
-  Object.entries(parameters).forEach(([key, value]) => store.setParameter(key, value));
-  return store;
-}
 
 test('a wavelength of 1.5 at 4 Hz travels at 6 units per second', () => {
   expect(computeWaveSpeed({ wavelength: 1.5, frequency: 4 })).toBe(6);
@@ -59,26 +52,26 @@ test('a frequency change keeps the phase that has accumulated', () => {
 });
 
 test('the wavelength and the frequency are independent by default', () => {
-  expect(createStore({ frequency: 3 }).parameters.wavelength).toBe(1);
+  expect(createStore(wave, { frequency: 3 }).parameters.wavelength).toBe(1);
 });
 
 describe('in a vacuum', () => {
   test('switching it on keeps the wavelength, so the picture does not jump', () => {
-    const { parameters } = createStore({ wavelength: 0.4, frequency: 0.1, isVacuum: true });
+    const { parameters } = createStore(wave, { wavelength: 0.4, frequency: 0.1, isVacuum: true });
 
     expect(parameters).toMatchObject({ wavelength: 0.4, frequency: 2.5 });
   });
 
   test('a wavelength of 0.2 gives 5 Hz', () => {
-    expect(createStore({ isVacuum: true, wavelength: 0.2 }).parameters.frequency).toBe(5);
+    expect(createStore(wave, { isVacuum: true, wavelength: 0.2 }).parameters.frequency).toBe(5);
   });
 
   test('4 Hz gives a wavelength of 0.25', () => {
-    expect(createStore({ isVacuum: true, frequency: 4 }).parameters.wavelength).toBe(0.25);
+    expect(createStore(wave, { isVacuum: true, frequency: 4 }).parameters.wavelength).toBe(0.25);
   });
 
   test('the frequency stops at 0.5 Hz, where the wavelength is at its maximum', () => {
-    const { parameters } = createStore({ isVacuum: true, frequency: 0.1 });
+    const { parameters } = createStore(wave, { isVacuum: true, frequency: 0.1 });
 
     expect(parameters).toMatchObject({ wavelength: 2, frequency: 0.5 });
   });
@@ -87,7 +80,7 @@ describe('in a vacuum', () => {
     const editedParameters = fc
       .tuple(anyParameters, anyParameters, fc.constantFrom('wavelength', 'frequency', 'amplitude'))
       .map(([initialParameters, nextParameters, key]) => {
-        const store = createStore({ ...initialParameters, isVacuum: true });
+        const store = createStore(wave, { ...initialParameters, isVacuum: true });
         store.setParameter(key, nextParameters[key]);
         return store.parameters;
       });

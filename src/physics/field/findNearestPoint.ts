@@ -1,9 +1,5 @@
 import type { Point } from '../../types/geometry';
 
-export function measureDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 /** `items` must not be empty. */
 export function findNearestPoint<Item extends Point>(items: readonly Item[], { x, y }: Point): Item {
   let nearestItem = items[0];
