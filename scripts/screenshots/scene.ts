@@ -22,6 +22,12 @@ export function createSimulationScene(type: string, name: string, prepare?: Scen
   };
 }
 
+export async function pressInOrder(app: PreviewPage, testIds: readonly string[]): Promise<void> {
+  for (const testId of testIds) {
+    await app.press(testId);
+  }
+}
+
 async function dragAllSliders(app: PreviewPage, endX: 0 | 1): Promise<void> {
   for (const testId of await app.listTestIds(/^track-/)) {
     await app.drag(testId, { x: 0.5, y: 0.5 }, { x: endX, y: 0.5 }, 3);

@@ -1,4 +1,4 @@
-/** The promises of the release guide that live in the native projects, which no test can build. */
+/** The settings of the native projects that the release guide specifies. No test can build these projects. */
 import { readFileSync } from 'node:fs';
 import { version } from '../../app.json';
 

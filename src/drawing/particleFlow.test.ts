@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { computeStreakLength, PARTICLE_SPACING, ParticleFlow } from './particleFlow';
 
-/** Returns the motion that the eye sees: the step to the nearest particle. */
+/** Returns the apparent motion: the step to the nearest particle. */
 function measureApparentStep(trueStep) {
   const displacement = new ParticleFlow(0).advanceTo(trueStep);
   return displacement - PARTICLE_SPACING * Math.round(displacement / PARTICLE_SPACING);

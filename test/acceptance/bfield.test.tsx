@@ -24,7 +24,7 @@ function launchMagneticField() {
 }
 
 /** Places a magnet at the center, and turns its N pole to the top of the screen with the handle. */
-async function placeUprightMagnet() {
+async function addUprightMagnet() {
   await tapCanvas(CENTER);
   await tapCanvas(CENTER);
   await dragCanvas(getSpritePosition('rotation-handle'), { x: 0.5, y: 0.3 });
@@ -57,7 +57,7 @@ test('the eleventh magnet gets the toast', async () => {
 test('above a magnet that is turned N up, the arrowheads point up', async () => {
   await launchMagneticField();
 
-  await placeUprightMagnet();
+  await addUprightMagnet();
 
   const axialArrowheads = getSubpaths('field-arrowheads').filter(
     ([{ x, y }]) => Math.abs(x - 200) < 30 && y < 150,
@@ -68,7 +68,7 @@ test('above a magnet that is turned N up, the arrowheads point up', async () => 
 test('above a magnet that is turned N up, the compass needle settles pointing up', async () => {
   await launchMagneticField();
 
-  await placeUprightMagnet();
+  await addUprightMagnet();
   await runTimers(2000);
 
   expect(getReadout('fieldAngle')).toBe('90°');

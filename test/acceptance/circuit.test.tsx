@@ -10,16 +10,16 @@ import { computeApparentStep } from '../support/displacements';
 import { getPath, getSubpathStarts } from '../support/renderedTree';
 
 /** Returns the x of one particle on the straight part of the top wire. */
-function getTopWirePosition() {
+function getTopWireParticleX() {
   return getSubpathStarts('wire-particles').find(({ x, y }) => y === 52 && x > 150).x;
 }
 
 /** Returns the apparent step of the top wire's particles in one frame: the nearest match among evenly spaced particles. */
 async function measureApparentStep(framesPerSecond) {
   const spacing = 26;
-  const initialX = getTopWirePosition();
+  const initialX = getTopWireParticleX();
   await advanceTime(1 / framesPerSecond, framesPerSecond);
-  return computeApparentStep(getTopWirePosition() - initialX, spacing);
+  return computeApparentStep(getTopWireParticleX() - initialX, spacing);
 }
 
 test('acceptance 4: 12 V across 100 Ω reads 0.12 A', async () => {

@@ -30,7 +30,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   }
 
   /** Runs `check` at the defaults, in each example, and with all sliders at each end. */
-  async function visitSetups(check) {
+  async function checkEachState(check) {
     await check();
     for (const { key } of definition.examples) {
       await press(`example-${key}`);
@@ -45,7 +45,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   test('draws only finite coordinates', async () => {
     await launchDefinition();
 
-    await visitSetups(async () => {
+    await checkEachState(async () => {
       await advanceTime(0.5);
       expect(findNonFiniteSvgProps()).toEqual([]);
     });
@@ -54,7 +54,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
   test('a steady frame is one small commit', async () => {
     const app = await launchDefinition();
 
-    await visitSetups(async () => {
+    await checkEachState(async () => {
       await advanceTime(0.5);
       // Pausing and playing restarts the 10 Hz text interval, so the measured frame has no text update.
       await press('toggle-pause');
@@ -95,7 +95,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
     await launchDefinition({ languageTag: 'ja-JP' });
     const texts = [];
 
-    await visitSetups(() => texts.push(...getAllText()));
+    await checkEachState(() => texts.push(...getAllText()));
     await press('enter-presentation');
     texts.push(...getAllText());
     await press('exit-presentation');

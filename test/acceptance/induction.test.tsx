@@ -29,7 +29,7 @@ function getArrowDirections(element) {
 }
 
 /** Returns what the picture shows of the current, from left to right. */
-function readPicture() {
+function readCurrentIndicators() {
   const [layer] = ['positive-current', 'negative-current']
     .filter((testID) => getStyle(testID).opacity > 0)
     .map((testID) => screen.getByTestId(testID));
@@ -57,7 +57,7 @@ test('an approaching N pole makes the near face N', async () => {
   await press('slow-pass');
   await advanceTime(0.7);
 
-  expect(readPicture()).toEqual({
+  expect(readCurrentIndicators()).toEqual({
     nearWindings: ['up'],
     leads: ['up', 'down'],
     poles: ['N', 'S'],
@@ -71,7 +71,7 @@ test('passing through reverses the current, the poles and the needle', async () 
   await press('slow-pass');
   await advanceTime(1.3);
 
-  expect(readPicture()).toEqual({
+  expect(readCurrentIndicators()).toEqual({
     nearWindings: ['down'],
     leads: ['down', 'up'],
     poles: ['S', 'N'],

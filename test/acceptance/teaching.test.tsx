@@ -40,7 +40,7 @@ describe('the explanation', () => {
   test.each([
     ['quadruples', 'That’s right.'],
     ['doubles', 'Not quite. The answer: It becomes four times as large'],
-  ])('the answer %s gets its verdict and the reason', async (answerKey, expectedVerdict) => {
+  ])('the answer %s is marked correct or incorrect, with the reason', async (answerKey, expectedVerdict) => {
     await launchCircuit();
     await press('open-explanation');
 

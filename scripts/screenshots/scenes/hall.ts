@@ -1,13 +1,7 @@
 import type { PreviewPage } from '../../../test/browser/PreviewPage';
-import { createSimulationScene, createStandardScenes, type Scene } from '../scene';
+import { createSimulationScene, createStandardScenes, pressInOrder, type Scene } from '../scene';
 
 const BUILD_UP_STEP_COUNT = 14;
-
-async function pressInOrder(app: PreviewPage, testIds: readonly string[]): Promise<void> {
-  for (const testId of testIds) {
-    await app.press(testId);
-  }
-}
 
 async function enterLargestVoltage(app: PreviewPage): Promise<void> {
   const values = { current: '5', fluxDensity: '2', carrierDensity: '1e20', thickness: '0.01' };

@@ -135,7 +135,7 @@ export class FieldTouchController<Source extends PlacedSource> {
     const { sources, probePosition } = this.store.model;
     const source = this.findSource(start);
     // The object keeps its offset from the finger, so that it does not jump when the drag starts.
-    const followFinger = (origin: Point, { x, y }: Point): Point => ({
+    const applyDragOffset = (origin: Point, { x, y }: Point): Point => ({
       x: origin.x + x - start.x,
       y: origin.y + y - start.y,
     });
@@ -143,8 +143,8 @@ export class FieldTouchController<Source extends PlacedSource> {
     const isTouchingProbe =
       this.store.parameters.showsProbe && sources.length > 0 && probeDistance <= this.touchRadius;
     if (isTouchingProbe && (!source || probeDistance < measureDistance(source, start))) {
-      return (model, position) => moveProbe(model, followFinger(probePosition, position));
+      return (model, position) => moveProbe(model, applyDragOffset(probePosition, position));
     }
-    return source && ((model, position) => moveSource(model, source.id, followFinger(source, position)));
+    return source && ((model, position) => moveSource(model, source.id, applyDragOffset(source, position)));
   }
 }

@@ -4,7 +4,7 @@ import { type FieldLine, getLineLength, getLinePoint } from '../../physics/field
 import { measureDistance } from '../../physics/vectors';
 import type { Point } from '../../types/geometry';
 
-/** Field paths are in quarter-pixel integers: whole pixels wobble, and formatting decimals is slow. */
+/** Field paths are in quarter-pixel integers: whole pixels cause visible jitter, and formatting decimals is slow. */
 export const PATH_SCALE = 4;
 
 const ARROWHEAD_HALF_LENGTH = 4.3;
@@ -61,9 +61,9 @@ export function createArrowheadsPath(lines: readonly FieldLine[]): string {
     const distance =
       line.ending === 'source' ? length / 2 : Math.min(length / 2, OPEN_LINE_ARROWHEAD_DISTANCE);
     const center = getLinePoint(line, distance);
-    const isCrowded =
+    const isNearOtherArrowhead =
       centers.length > 0 && measureDistance(findNearestPoint(centers, center), center) < ARROWHEAD_CLEARANCE;
-    if (length >= MINIMUM_LENGTH_FOR_ARROWHEAD && !isCrowded) {
+    if (length >= MINIMUM_LENGTH_FOR_ARROWHEAD && !isNearOtherArrowhead) {
       centers.push(center);
       path += createTrianglePath(line, distance);
     }

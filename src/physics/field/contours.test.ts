@@ -34,7 +34,7 @@ test('two peaks have separate contours', () => {
   expect(contours).toHaveLength(2);
 });
 
-test('a hollow has a contour of its own inside the one along the border', () => {
+test('a local minimum has a contour of its own inside the one along the border', () => {
   const [contours] = traceLevels((x, y) => Math.hypot(x - 50, y - 30) - 20, 1);
 
   expect(contours.map((contour) => Math.round(computeArea(contour) / 100))).toEqual([67, 12]);

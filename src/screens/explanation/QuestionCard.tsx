@@ -16,7 +16,7 @@ import type { ExplanationLevel } from '../../types/explanation';
 import type { SimulationStoreProps } from '../simulation/simulationContext';
 import { Paragraph } from './Paragraph';
 
-const VERDICTS = {
+const CORRECTNESS_MARKS = {
   correct: { color: 'voltage', Icon: Check },
   incorrect: { color: 'error', Icon: X },
 } as const;
@@ -25,13 +25,13 @@ interface AnswerButtonProps {
   readonly answerKey: string;
   readonly label: string;
   readonly isChosen: boolean;
-  readonly verdict: keyof typeof VERDICTS | undefined;
+  readonly correctness: keyof typeof CORRECTNESS_MARKS | undefined;
   readonly onPress: () => void;
 }
 
-function AnswerButton({ answerKey, label, isChosen, verdict, onPress }: AnswerButtonProps): ReactElement {
+function AnswerButton({ answerKey, label, isChosen, correctness, onPress }: AnswerButtonProps): ReactElement {
   const palette = usePalette();
-  const mark = verdict && VERDICTS[verdict];
+  const mark = correctness && CORRECTNESS_MARKS[correctness];
   const markStyle = mark && { borderColor: palette[mark.color], backgroundColor: `${palette[mark.color]}1A` };
   return (
     <Touchable
@@ -65,12 +65,12 @@ function LevelQuestion({
   const [chosenKey, setChosenKey] = useState<string>();
   const { answerKeys, correctAnswerKey, exampleKey } = store.definition.questions[level];
   const getAnswerLabel = (key: string): string => translateSimulation(`questions.${level}.answers.${key}`);
-  const getVerdictText = (key: string): string =>
+  const getFeedbackText = (key: string): string =>
     key === correctAnswerKey
       ? translate('explanation.correct')
       : translate('explanation.incorrect', { answer: getAnswerLabel(correctAnswerKey) });
 
-  function getVerdict(key: string): AnswerButtonProps['verdict'] {
+  function getCorrectness(key: string): AnswerButtonProps['correctness'] {
     if (chosenKey !== undefined && key === correctAnswerKey) {
       return 'correct';
     }
@@ -79,7 +79,7 @@ function LevelQuestion({
 
   function chooseAnswer(key: string): void {
     setChosenKey(key);
-    AccessibilityInfo.announceForAccessibility(getVerdictText(key));
+    AccessibilityInfo.announceForAccessibility(getFeedbackText(key));
   }
 
   function openExample(): void {
@@ -100,7 +100,7 @@ function LevelQuestion({
           answerKey={key}
           label={getAnswerLabel(key)}
           isChosen={key === chosenKey}
-          verdict={getVerdict(key)}
+          correctness={getCorrectness(key)}
           onPress={() => chooseAnswer(key)}
         />
       ))}
@@ -109,9 +109,9 @@ function LevelQuestion({
           <AppText
             variant="subtitle"
             color={chosenKey === correctAnswerKey ? 'voltage' : 'error'}
-            style={styles.verdict}
+            style={styles.feedback}
           >
-            {getVerdictText(chosenKey)}
+            {getFeedbackText(chosenKey)}
           </AppText>
           <Paragraph text={translateSimulation(`questions.${level}.reason`)} />
           <PrimaryButton
@@ -154,5 +154,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   answerLabel: { flex: 1, fontWeight: '500' },
-  verdict: { marginTop: 6 },
+  feedback: { marginTop: 6 },
 });

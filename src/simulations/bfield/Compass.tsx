@@ -38,18 +38,19 @@ const Dial = memo(function Dial(): ReactElement {
 /** Its N half points along +x. */
 const NeedleImage = memo(function NeedleImage({ isIdle }: { readonly isIdle: boolean }): ReactElement {
   const palette = usePalette();
-  const createHalf = (tipX: number): string => `M0 ${-NEEDLE_HALF_WIDTH}L${tipX} 0 0 ${NEEDLE_HALF_WIDTH}Z`;
+  const createNeedleHalfPath = (tipX: number): string =>
+    `M0 ${-NEEDLE_HALF_WIDTH}L${tipX} 0 0 ${NEEDLE_HALF_WIDTH}Z`;
   const opacity = isIdle ? 0.3 : 1;
   return (
     <SpriteLayer radius={NEEDLE_HALF_LENGTH + 1}>
       <Path
-        d={createHalf(1 - NEEDLE_HALF_LENGTH)}
+        d={createNeedleHalfPath(1 - NEEDLE_HALF_LENGTH)}
         fill={palette.surface}
         stroke={palette.onSurfaceVariant}
         strokeOpacity={opacity}
         strokeLinejoin="round"
       />
-      <Path d={createHalf(NEEDLE_HALF_LENGTH)} fill={palette.positive} fillOpacity={opacity} />
+      <Path d={createNeedleHalfPath(NEEDLE_HALF_LENGTH)} fill={palette.positive} fillOpacity={opacity} />
       <Circle r={2} fill={palette.onSurface} />
     </SpriteLayer>
   );

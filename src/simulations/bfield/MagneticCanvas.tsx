@@ -20,7 +20,7 @@ import { NeedleGrid } from './NeedleGrid';
 import type { MagneticProps } from './types';
 
 /** In points. */
-const KNOB_SIZE = 28;
+const HANDLE_SIZE = 28;
 
 const MAGNETIC_FIELD: FieldKind<Magnet, Dipole> = {
   name: 'magnetic',
@@ -66,10 +66,10 @@ function MagnetSymbol({ source, isSelected }: SourceSymbolProps<Magnet>): ReactE
   );
 }
 
-const Knob = memo(function Knob(): ReactElement {
+const HandleIcon = memo(function HandleIcon(): ReactElement {
   const { onSurface, canvas } = usePalette();
   return (
-    <View style={[styles.knob, { backgroundColor: onSurface }]}>
+    <View style={[styles.handle, { backgroundColor: onSurface }]}>
       <RotateCcw size={16} color={canvas} strokeWidth={2.6} />
     </View>
   );
@@ -81,7 +81,7 @@ const RotationHandle = observer(function RotationHandle({
   const magnet = findSelectedSource(store.model);
   return magnet ? (
     <Sprite position={locateHandle(magnet)} testID="rotation-handle">
-      <Knob />
+      <HandleIcon />
     </Sprite>
   ) : null;
 });
@@ -107,14 +107,14 @@ export const MagneticCanvas = observer(function MagneticCanvas({
 });
 
 const styles = StyleSheet.create({
-  knob: {
+  handle: {
     position: 'absolute',
-    left: -KNOB_SIZE / 2,
-    top: -KNOB_SIZE / 2,
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
+    left: -HANDLE_SIZE / 2,
+    top: -HANDLE_SIZE / 2,
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: KNOB_SIZE / 2,
+    borderRadius: HANDLE_SIZE / 2,
   },
 });

@@ -10,7 +10,7 @@ import { formatNumber } from '../../i18n/formatQuantity';
 import { selectValue } from '../../stores/selectValue';
 import { formatComponents } from './formulas';
 import { BATTERY_CENTER, CANVAS_SIZE, CAPACITOR_CENTER, RESISTOR_CENTER } from './geometry';
-import { computeSlowdown, type FlowState, getFlowState } from './model';
+import { computeSlowdownFactor, type FlowState, getFlowState } from './model';
 import { computePlateWidth } from './Plates';
 import type { CapacitorProps, CapacitorStoreProps } from './types';
 
@@ -92,7 +92,7 @@ export const CurrentArrow = observer(function CurrentArrow({
 export const StatusRow = observer(function StatusRow({ store, translate }: CapacitorProps): ReactElement {
   const { isPresenting } = useViewport();
   const flowState = selectValue(() => getFlowState(store.sampledState));
-  const slowdown = selectValue(() => computeSlowdown(store.parameters));
+  const slowdown = selectValue(() => computeSlowdownFactor(store.parameters));
   const chargingMode = selectValue(() => store.parameters.chargingMode);
   const noticeProps = { x: CANVAS_SIZE.width - STATUS_MARGIN, y: STATUS_Y, anchor: 'end' } as const;
   const factor = formatNumber(slowdown);

@@ -22,7 +22,7 @@ import { ChangeoverSwitch, Wires } from './Wiring';
 /** Canvas units a second for each ampere: the default 500 µA moves the particles at 220 units a second. */
 const SPEED_PER_AMPERE = 440e3;
 /** The range of power, in watts, over which the resistor's glow grows. */
-const [DIMMEST_POWER, BRIGHTEST_POWER] = [2e-6, 0.144];
+const [MINIMUM_GLOW_POWER, MAXIMUM_GLOW_POWER] = [2e-6, 0.144];
 const GLOW_RADIUS = 34;
 const GLOW_ASPECT_RATIO = 2;
 const GLOW_BOUNDS = {
@@ -37,7 +37,7 @@ const MAXIMUM_TAP_DISTANCE = 16;
 const ResistorGlow = observer(function ResistorGlow({ store }: CapacitorStoreProps): ReactElement {
   const intensity = selectFraction(() => {
     const { current, resistorVoltage } = getLiveSample(store);
-    return computeLogarithmicFraction(current * resistorVoltage, DIMMEST_POWER, BRIGHTEST_POWER);
+    return computeLogarithmicFraction(current * resistorVoltage, MINIMUM_GLOW_POWER, MAXIMUM_GLOW_POWER);
   });
   return <Glow x={0} y={0} radius={GLOW_RADIUS} intensity={intensity} />;
 });

@@ -16,12 +16,12 @@ const RING_RADIUS = 3.5;
 /** The position of the pane values along the time axis. */
 const LABEL_AXIS_FRACTION = 0.85;
 
-function getBottom({ bounds }: Plot): number {
+function getPlotBottom({ bounds }: Plot): number {
   return bounds.y + bounds.height;
 }
 
 function createVerticalPath(plots: readonly Plot[], seconds: number): string {
-  return `M${projectX(plots[0], seconds)} ${plots[0].bounds.y}V${getBottom(plots[plots.length - 1])}`;
+  return `M${projectX(plots[0], seconds)} ${plots[0].bounds.y}V${getPlotBottom(plots[plots.length - 1])}`;
 }
 
 /** A ring on each of the three curves at one time. */
@@ -48,10 +48,10 @@ function SampleRings({
 }
 
 /** Returns the center y of a label to the right of the point at `levelY`, on the side that the curve leaves free. */
-function placeLevelLabel(plot: Plot, levelY: number, finalY: number): number {
+function computeLevelLabelY(plot: Plot, levelY: number, finalY: number): number {
   const offset = 0.5 * plot.fontSize + RING_RADIUS;
   const isRising = finalY < levelY;
-  const fitsBelow = levelY + offset + 0.4 * plot.fontSize <= getBottom(plot);
+  const fitsBelow = levelY + offset + 0.4 * plot.fontSize <= getPlotBottom(plot);
   return isRising && fitsBelow ? levelY + offset : Math.min(levelY, finalY) - offset;
 }
 
@@ -77,14 +77,14 @@ export const TimeConstantMarker = observer(function TimeConstantMarker({
         stroke={palette.onSurfaceVariant}
         strokeDasharray="3 3"
       />
-      <Text {...textProps} y={(getBottom(chargePlot) + currentPlot.bounds.y) / 2 + 0.35 * fontSize}>
+      <Text {...textProps} y={(getPlotBottom(chargePlot) + currentPlot.bounds.y) / 2 + 0.35 * fontSize}>
         {`τ = ${formatSeconds(sample.seconds)}`}
       </Text>
       {levelText !== undefined && (
         <Text
           {...textProps}
           y={
-            placeLevelLabel(voltagePlot, levelY, projectY(voltagePlot, segment.appliedVoltage)) +
+            computeLevelLabelY(voltagePlot, levelY, projectY(voltagePlot, segment.appliedVoltage)) +
             0.35 * fontSize
           }
         >
@@ -142,7 +142,7 @@ export const PaneValues = observer(function PaneValues({
           <Text
             key={index}
             x={bounds.x + bounds.width - 2 * LABEL_GAP}
-            y={isCurveHigh ? getBottom(plots[index]) - LABEL_GAP : bounds.y + LABEL_GAP + 0.75 * fontSize}
+            y={isCurveHigh ? getPlotBottom(plots[index]) - LABEL_GAP : bounds.y + LABEL_GAP + 0.75 * fontSize}
             textAnchor="end"
             fontSize={fontSize + 1}
             fontWeight="700"

@@ -67,7 +67,7 @@ export const RecordedTraces = observer(function RecordedTraces({ store, plots }:
   );
 });
 
-/** The present values. Past the end of the time axis, they ride on its right edge. */
+/** The present values. Past the end of the time axis, they are clamped to its right edge. */
 export const LivePoints = observer(function LivePoints({ store, plots }: OverlayProps): ReactElement {
   const sample = getLiveSample(store);
   return (

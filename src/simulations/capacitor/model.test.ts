@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/capacitorFixtures';
 import { createStore, setParameters } from '../../../test/support/simulationFixtures';
 import { capacitor } from '.';
-import { computeSlowdown, getFlowState, getLiveSample } from './model';
+import { computeSlowdownFactor, getFlowState, getLiveSample } from './model';
 
 function runFrames(store, seconds, frameRate) {
   for (let frame = 0; frame < Math.round(seconds * frameRate); frame++) {
@@ -77,7 +77,7 @@ describe('the circuit', () => {
     const store = createChargedStore({ resistance: 1.25e3, capacitance: 8e-6, sourceVoltage: 10 });
     store.setParameter('chargingMode', 'discharge');
 
-    store.advanceFrame(0.03 * computeSlowdown(store.parameters));
+    store.advanceFrame(0.03 * computeSlowdownFactor(store.parameters));
 
     expect(getLiveSample(store).seconds).toBeCloseTo(0.03, 9);
     expect(getLiveSample(store).voltage / 10).toBeCloseTo(0.05, 3);
@@ -159,7 +159,7 @@ describe('the circuit', () => {
 
 describe('slow motion', () => {
   test('a τ of 0.2 s or more plays in real time', () => {
-    expect(computeSlowdown(createStore(capacitor, { resistance: 2e3 }).parameters)).toBe(1);
+    expect(computeSlowdownFactor(createStore(capacitor, { resistance: 2e3 }).parameters)).toBe(1);
   });
 
   test('a shorter τ always fills further in the same playback time', () => {

@@ -75,7 +75,7 @@ export function getFlowState(state: CapacitorState): FlowState {
 }
 
 /** Returns the playback seconds for each true second: 1 unless τ is too short to watch. */
-export function computeSlowdown(parameters: CapacitorParameters): number {
+export function computeSlowdownFactor(parameters: CapacitorParameters): number {
   const timeConstant = removeRoundingError(computeTimeConstant(parameters));
   return computeSlowMotionFactor(SHORTEST_REAL_TIME_CONSTANT / timeConstant, SLOW_MOTION_EXPONENT);
 }
@@ -85,7 +85,7 @@ export function advanceCapacitor(
   parameters: CapacitorParameters,
   deltaSeconds: number,
 ): CapacitorModel {
-  const slowdown = computeSlowdown(parameters);
+  const slowdown = computeSlowdownFactor(parameters);
   const segment = getLiveSegment({ parameters, model });
   const secondsSinceToggle = model.secondsSinceToggle + deltaSeconds / slowdown;
   const chargeChange =

@@ -12,15 +12,17 @@ import type { ElectricProps } from './types';
 
 const RADIUS = 10;
 /** The arrow's tip moves between these distances, in canvas units, as log |E| spans the range, in V/m. */
-const [SHORTEST_REACH, LONGEST_REACH, WEAKEST_FIELD, STRONGEST_FIELD] = [20, 62, 5, 5000];
+const [MINIMUM_TIP_DISTANCE, MAXIMUM_TIP_DISTANCE, MINIMUM_FIELD_STRENGTH, MAXIMUM_FIELD_STRENGTH] = [
+  20, 62, 5, 5000,
+];
 const CROSSHAIR_PATH = 'M-10 0h5M5 0h5M0-10v5M0 5v5';
 
 /** Points along +x. Its parent view turns it, so that it is rasterized again only when its length changes. */
-const FieldArrow = memo(function FieldArrow({ reach }: { readonly reach: number }): ReactElement {
+const FieldArrow = memo(function FieldArrow({ tipDistance }: { readonly tipDistance: number }): ReactElement {
   const { canvas, onSurface } = usePalette();
-  const d = createArrowPath({ x: RADIUS, y: 0 }, { x: reach, y: 0 }, 8);
+  const d = createArrowPath({ x: RADIUS, y: 0 }, { x: tipDistance, y: 0 }, 8);
   return (
-    <SpriteLayer radius={LONGEST_REACH + 4}>
+    <SpriteLayer radius={MAXIMUM_TIP_DISTANCE + 4}>
       <Path d={d} stroke={canvas} strokeOpacity={0.75} strokeWidth={5.5} strokeLinejoin="round" />
       <Path d={d} fill={onSurface} stroke={onSurface} strokeWidth={2.5} strokeLinejoin="round" />
     </SpriteLayer>
@@ -44,13 +46,17 @@ export const Probe = observer(function Probe({ store }: Pick<ElectricProps, 'sto
   const { sources, probePosition } = store.model;
   const field = computeElectricField(sources, probePosition);
   const strength = Math.hypot(field.x, field.y);
-  const fraction = computeLogarithmicFraction(strength, WEAKEST_FIELD, STRONGEST_FIELD);
+  const fraction = computeLogarithmicFraction(strength, MINIMUM_FIELD_STRENGTH, MAXIMUM_FIELD_STRENGTH);
   const rotate = `${projectAngle(Math.atan2(field.y, field.x))}deg`;
   return (
     <Sprite position={probePosition} testID="probe">
       {strength > 0 && (
         <View testID="probe-arrow" style={[PIVOT_STYLE, { transform: [{ rotate }] }]}>
-          <FieldArrow reach={Math.round(interpolateLinearly(SHORTEST_REACH, LONGEST_REACH, fraction))} />
+          <FieldArrow
+            tipDistance={Math.round(
+              interpolateLinearly(MINIMUM_TIP_DISTANCE, MAXIMUM_TIP_DISTANCE, fraction),
+            )}
+          />
         </View>
       )}
       <Crosshair />

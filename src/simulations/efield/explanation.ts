@@ -47,7 +47,7 @@ function getSections({ model, level, translate }: ElectricContext): ExplanationS
   switch (level) {
     case 'middleSchool':
       return [
-        { text: translate('middleSchool.principle'), formulas: [formulas.push] },
+        { text: translate('middleSchool.principle'), formulas: [formulas.forceProduct] },
         createSection(translate, level, 'lines'),
         createSection(translate, level, 'distance', [formulas.inverseSquare]),
       ];

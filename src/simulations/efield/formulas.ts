@@ -20,7 +20,7 @@ type ElectricValues = Record<
 >;
 type ElectricFormulas = Record<
   | 'inverseSquare'
-  | 'push'
+  | 'forceProduct'
   | 'coulomb'
   | 'superposition'
   | 'force'
@@ -84,16 +84,16 @@ export function createFormulas(model: ElectricModel): ElectricFormulas {
   const fieldStrength = typesetValue(values.fieldStrength, 'positive');
   const potential = typesetValue(values.potential, 'voltage');
   const charge = typesetValue(values.charge);
-  const forceProduct = tex`${charge} × ${fieldStrength} = ${typesetValue(values.force, 'charge')}`;
+  const substitutedProduct = tex`${charge} × ${fieldStrength} = ${typesetValue(values.force, 'charge')}`;
   const nearestField = nearest
     ? tex` = k \frac{${charge}}{\paren{${typesetValue(values.distance)}}^2} = ${typesetValue(formatQuantity(nearest.fieldStrength, 'V/m'), 'positive')}`
     : '';
   return {
     inverseSquare: LAWS.middleSchool,
-    push: tex`${F} = q × ${E} = ${forceProduct}`,
+    forceProduct: tex`${F} = q × ${E} = ${substitutedProduct}`,
     coulomb: tex`${colorize('positive', 'E_1')} = k \frac{q}{r^2}${nearestField}`,
     superposition: tex`${LAWS.highSchool} \quad ${E} = ${fieldStrength}`,
-    force: tex`${F} = q${E} = ${forceProduct}`,
+    force: tex`${F} = q${E} = ${substitutedProduct}`,
     potential: tex`${V} = ∑ k \frac{q_i}{r_i} = ${potential}`,
     vectorSum: tex`${LAWS.university} \quad ${E} = ${fieldStrength}`,
     gradient: tex`${E_VECTOR} = -∇${V} \quad ${V} = \frac{1}{4πε_0} ∑ \frac{q_i}{r_i} = ${potential}`,

@@ -27,7 +27,7 @@ function convertToPixels({ x, y, chargeSign }: PointCharge): PointCharge {
   return { x: x * CANVAS_SIDE, y: y * CANVAS_SIDE, chargeSign };
 }
 
-function removeResidue(value: number): number {
+function removeCancellationError(value: number): number {
   return Math.abs(value) < RESOLUTION ? 0 : value;
 }
 
@@ -38,7 +38,7 @@ export function computeElectricField(charges: readonly PointCharge[], position: 
     position.x * CANVAS_SIDE,
     position.y * CANVAS_SIDE,
   );
-  return { x: removeResidue(x * FIELD_SCALE), y: removeResidue(y * FIELD_SCALE) };
+  return { x: removeCancellationError(x * FIELD_SCALE), y: removeCancellationError(y * FIELD_SCALE) };
 }
 
 /** Returns |E| at `position`, in V/m. */
@@ -54,7 +54,7 @@ export function computePotential(charges: readonly PointCharge[], position: Poin
     position.x * CANVAS_SIDE,
     position.y * CANVAS_SIDE,
   );
-  return removeResidue(potential * POTENTIAL_SCALE);
+  return removeCancellationError(potential * POTENTIAL_SCALE);
 }
 
 /** Returns the volts between equipotentials. It ignores positions, so that it stays the same during a drag. */

@@ -70,7 +70,7 @@ const LoopWire = memo(function LoopWire(): ReactElement {
   return <Wire route={LOOP} />;
 });
 
-/** The particles only swing about fixed positions, so they have no streaks. */
+/** The particles only oscillate about fixed positions, so they have no streaks. */
 const Particles = observer(function Particles({ store }: GeneratorProps): ReactElement {
   return (
     <WireParticles

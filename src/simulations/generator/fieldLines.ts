@@ -54,7 +54,7 @@ export function createFieldArrowheadPath(lines: readonly FieldLine[]): string {
     .join('');
 }
 
-function getColumns(halves: readonly CoilHalf[]): Column[] {
+function getOccludingColumns(halves: readonly CoilHalf[]): Column[] {
   const sides = halves.map(({ sideCenter, proximity, bundleWidth }) => ({
     canvasX: sideCenter.x,
     z: COIL_HALF_SIDE * proximity,
@@ -77,7 +77,7 @@ export function createForegroundLinePath(
   const slope = Math.tan(phase);
   const direction = slope >= 0 ? 1 : -1;
   const startX = CANVAS_ORIGIN.x - direction * OVERLAP_HALF_WIDTH;
-  const columns = getColumns(halves);
+  const columns = getOccludingColumns(halves);
   const paths = lines.map((line) => {
     const crossing = projectPoint({ ...line, x: line.z * slope });
     const crossingDistance = direction * (crossing.x - startX);

@@ -16,7 +16,7 @@ function measureDistance(first: Point, second: Point): number {
 }
 
 /** Best-candidate sampling: every prefix is evenly spread, without rows that could be mistaken for paths. */
-function createLayout(): Point[] {
+function createCarrierLayout(): Point[] {
   const getRandom = createSeededRandom(SEED);
   const points: Point[] = [];
   while (points.length < MAXIMUM_CARRIER_COUNT) {
@@ -33,4 +33,4 @@ function createLayout(): Point[] {
 }
 
 /** Each carrier's undeflected position on the track at a drift phase of 0. */
-export const CARRIER_LAYOUT: readonly Point[] = createLayout();
+export const CARRIER_LAYOUT: readonly Point[] = createCarrierLayout();

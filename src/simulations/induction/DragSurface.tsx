@@ -27,7 +27,7 @@ export function DragSurface({ store }: Pick<InductionProps, 'store'>): ReactElem
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleGrant}
       onResponderMove={({ nativeEvent }) => dragRef.current?.handleMove(nativeEvent.changedTouches)}
-      onResponderEnd={({ nativeEvent }) => dragRef.current?.handleLift(nativeEvent.changedTouches)}
+      onResponderEnd={({ nativeEvent }) => dragRef.current?.handleRelease(nativeEvent.changedTouches)}
       onResponderTerminate={() => dragRef.current?.endGesture()}
     />
   );

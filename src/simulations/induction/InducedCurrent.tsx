@@ -26,7 +26,7 @@ const ARROW_PHASE = 0.135;
 const TANGENT_PHASE_STEP = 0.001;
 const LEAD_ARROW_Y = (METER_BOUNDS.y + METER_BOUNDS.height + COIL_CENTER.y - COIL_RADIUS) / 2 + 2;
 /** The range of EMF, in volts, over which the marks go from invisible to opaque. */
-const [FAINTEST_EMF, OPAQUE_EMF] = [1e-4, 0.03];
+const [TRANSPARENT_EMF, OPAQUE_EMF] = [1e-4, 0.03];
 
 /** A positive current runs along the wire from the coil's first loop to its last. */
 function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
@@ -36,8 +36,8 @@ function createWindingArrows(coil: CoilGeometry, direction: Direction): string {
     .filter((loopIndex) => loopIndex % stride === firstIndex)
     .map((loopIndex) => {
       const center = getCoilPoint(coil, loopIndex + ARROW_PHASE);
-      const ahead = getCoilPoint(coil, loopIndex + ARROW_PHASE + direction * TANGENT_PHASE_STEP);
-      return createCenteredArrowheadPath(center, measureAngle(center, ahead), ARROW_LENGTH);
+      const nextPoint = getCoilPoint(coil, loopIndex + ARROW_PHASE + direction * TANGENT_PHASE_STEP);
+      return createCenteredArrowheadPath(center, measureAngle(center, nextPoint), ARROW_LENGTH);
     })
     .join('');
 }
@@ -79,7 +79,7 @@ const DirectionFade = observer(function DirectionFade(
 ): ReactElement {
   const { store, direction, children } = props;
   const opacity = selectValue(() =>
-    computeLogarithmicFraction(direction * getEmf(store), FAINTEST_EMF, OPAQUE_EMF),
+    computeLogarithmicFraction(direction * getEmf(store), TRANSPARENT_EMF, OPAQUE_EMF),
   );
   return (
     <OverlayView testID={direction === 1 ? 'positive-current' : 'negative-current'} style={{ opacity }}>

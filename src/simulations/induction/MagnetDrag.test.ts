@@ -19,7 +19,7 @@ function createTouch(timeSeconds, displacement, identifier = 0) {
   };
 }
 
-function putFingerDown(store = new SimulationStore(induction)) {
+function beginTouch(store = new SimulationStore(induction)) {
   return { store, drag: new MagnetDrag(store, createTouch(0, 0), POINTS_PER_METER) };
 }
 
@@ -29,7 +29,7 @@ function computeExpectedFlux(position) {
 
 /** Drags 0.18 m at 0.1 m/s with touches at 40 Hz and frames at 60 Hz, and returns each frame. */
 function runSteadyDrag(getDeliveryTime) {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   const touchTimes = createIndices(72).map((index) => (index + 1) / 40);
   return createIndices(150).map((frameIndex) => {
     const timeSeconds = (frameIndex + 1) / 60;
@@ -94,7 +94,7 @@ test('∫ε dt = −N·ΔΦ for any drag, with any timing of touches and frames'
       fc.integer({ min: 10, max: 500 }),
       fc.array(step, { minLength: 1, maxLength: 40 }),
       (turnCount, steps) => {
-        const { store, drag } = putFingerDown();
+        const { store, drag } = beginTouch();
         store.setParameter('turnCount', turnCount);
         let [timeSeconds, integral] = [0, 0];
         const runFrame = (frameTimeMs) => {
@@ -121,7 +121,7 @@ test('∫ε dt = −N·ΔΦ for any drag, with any timing of touches and frames'
 });
 
 test('the first move after a long rest is not spread over the rest', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
 
   drag.handleMove([createTouch(3, 0.002)]);
   store.advanceFrame(0.05 + 1 / 60);
@@ -130,7 +130,7 @@ test('the first move after a long rest is not spread over the rest', () => {
 });
 
 test('the magnet is drawn under the finger without delay', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
 
   drag.handleMove([createTouch(0.02, 0.04)]);
 
@@ -138,9 +138,9 @@ test('the magnet is drawn under the finger without delay', () => {
 });
 
 test('a drag is one undo step', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   [1, 2, 3].forEach((index) => drag.handleMove([createTouch(0.02 * index, 0.01 * index)]));
-  drag.handleLift([createTouch(0.08, 0.03)]);
+  drag.handleRelease([createTouch(0.08, 0.03)]);
 
   store.undo();
 
@@ -148,7 +148,7 @@ test('a drag is one undo step', () => {
 });
 
 test('a drag resumes a paused clock', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   store.setPaused(true);
 
   drag.handleMove([createTouch(0.02, 0.01)]);
@@ -157,7 +157,7 @@ test('a drag resumes a paused clock', () => {
 });
 
 test('a drag takes over from a pass where the magnet is', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   playPass(store, 'slowPass');
   store.advanceFrame(0.5);
 
@@ -168,26 +168,26 @@ test('a drag takes over from a pass where the magnet is', () => {
 });
 
 test('a tap is not an edit', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
 
   drag.handleMove([createTouch(0.02, 0)]);
-  drag.handleLift([createTouch(0.05, 0)]);
+  drag.handleRelease([createTouch(0.05, 0)]);
 
   expect(store.hasEdits).toBe(false);
 });
 
 test('a second finger neither moves the magnet nor ends the drag', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   drag.handleMove([createTouch(0.02, 0.01)]);
 
   drag.handleMove([createTouch(0.04, 0.15, 1)]);
-  drag.handleLift([createTouch(0.06, 0.15, 1)]);
+  drag.handleRelease([createTouch(0.06, 0.15, 1)]);
 
   expect([getDrawnPosition(store.model), store.isGestureActive]).toEqual([expect.closeTo(-0.08, 10), true]);
 });
 
 test('a cancelled drag ends its gesture, and the magnet stays where the finger was', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   drag.handleMove([createTouch(0.02, 0.01)]);
 
   drag.endGesture();
@@ -197,7 +197,7 @@ test('a cancelled drag ends its gesture, and the magnet stays where the finger w
 });
 
 test('a reset during a drag releases the magnet', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
   drag.handleMove([createTouch(0.02, 0.01)]);
 
   store.reset();
@@ -207,7 +207,7 @@ test('a reset during a drag releases the magnet', () => {
 });
 
 test('a state saved during a drag has the position of the finger and no touches', () => {
-  const { store, drag } = putFingerDown();
+  const { store, drag } = beginTouch();
 
   drag.handleMove([createTouch(0.02, 0.04)]);
 

@@ -1,6 +1,6 @@
 import type { NativeTouchEvent } from 'react-native';
 import { continueDrag, startDrag } from './model';
-import { limitPosition } from './motion';
+import { clampPosition } from './motion';
 import type { InductionStore } from './types';
 
 /** `timestamp` is in milliseconds on both phones, from an origin that differs from the frame clock's. */
@@ -40,17 +40,17 @@ export class MagnetDrag {
       return;
     }
     this.startPosition ??= this.beginGesture();
-    const position = limitPosition(this.startPosition + displacement);
+    const position = clampPosition(this.startPosition + displacement);
     this.store.editModel((model) => continueDrag(model, { position, intervalSeconds }));
   }
 
-  handleLift(changedTouches: readonly Touch[]): void {
+  handleRelease(changedTouches: readonly Touch[]): void {
     if (this.findOwnTouch(changedTouches)) {
       this.endGesture();
     }
   }
 
-  /** The magnet still completes the path that the finger has travelled. */
+  /** The magnet still completes the path that the finger has traveled. */
   endGesture(): void {
     if (this.isActive && this.startPosition !== undefined) {
       this.store.endGesture();

@@ -1,6 +1,6 @@
 import type { CanvasAction } from '../../types/simulation';
 import { startMotion } from './model';
-import { createPass, createSteadyMotion, limitPosition, type Motion, PASS_SPEEDS } from './motion';
+import { clampPosition, createPass, createSteadyMotion, type Motion, PASS_SPEEDS } from './motion';
 import type { InductionProps, InductionStore } from './types';
 
 /** In meters: how far one accessibility action moves the magnet. */
@@ -17,7 +17,7 @@ export function playPass(store: InductionStore, passName: keyof typeof PASS_SPEE
 
 function playStep(store: InductionStore, direction: 1 | -1): void {
   const { magnetPosition } = store.model;
-  const targetPosition = limitPosition(magnetPosition + direction * STEP_DISTANCE);
+  const targetPosition = clampPosition(magnetPosition + direction * STEP_DISTANCE);
   playMotion(store, createSteadyMotion(magnetPosition, targetPosition, PASS_SPEEDS.slowPass));
 }
 

@@ -47,7 +47,7 @@ const VARIABLES_BY_LEVEL: Record<ExplanationLevel, readonly VariableKey[]> = {
   university: ['emf', 'turnCount', 'flux', 'position', 'velocity', 'current', 'resistance'],
 };
 
-/** The sheet usually opens on a still magnet, where every present value is zero, so a peak is worked out too. */
+/** The sheet usually opens on a still magnet, where every present value is zero, so the values of a peak are substituted too. */
 function getPeakSection({ parameters, model, level, translate }: InductionContext): ExplanationSection {
   const heldPeak = getMeasurement(model).peak;
   const peak = heldPeak ?? predictSlowPassPeak(parameters);

@@ -40,7 +40,7 @@ export interface TouchStep {
   readonly intervalSeconds: number;
 }
 
-export function limitPosition(position: number): number {
+export function clampPosition(position: number): number {
   return clamp(position, -POSITION_LIMIT, POSITION_LIMIT);
 }
 

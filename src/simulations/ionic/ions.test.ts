@@ -68,7 +68,7 @@ test('the solution is neutral in any state', () => {
   );
 });
 
-test('neither species piles up in one half of the cell', () => {
+test('neither species accumulates in one half of the cell', () => {
   fc.assert(
     fc.property(anyStates, ({ model, parameters }) => {
       const { cations, anions } = locateIons(model, parameters, 25);

@@ -37,8 +37,8 @@ const WindingLabels = observer(function WindingLabels({
   const { voltage, current, turnCount } = selectValue(
     () => computeWindings(store.sampledState.parameters)[windingName],
   );
-  const getX = (offset: number): number => CENTER_X + OUTWARD_SIGN[windingName] * offset;
-  const x = getX(COLUMN_OFFSET.values);
+  const getColumnX = (offset: number): number => CENTER_X + OUTWARD_SIGN[windingName] * offset;
+  const x = getColumnX(COLUMN_OFFSET.values);
   // Enlarged bold values would not fit beside the core.
   const valueStyle = { fontSize: VALUE_FONT_SIZE, isBold: !isPresenting };
   const rowY = isPresenting ? PRESENTATION_ROW_Y : ROW_Y;
@@ -56,13 +56,13 @@ const WindingLabels = observer(function WindingLabels({
       )}
       <TextLabel x={x} y={rowY.current} text={formatQuantity(current, 'A')} color="current" {...valueStyle} />
       <TextLabel
-        x={getX(COLUMN_OFFSET.turns)}
+        x={getColumnX(COLUMN_OFFSET.turns)}
         y={ROW_Y.turns}
         text={isPresenting ? turns : translate(`canvas.${windingName}.turns`, { turns })}
         color="primary"
       />
       <MathLabel
-        x={getX(COLUMN_OFFSET.field)}
+        x={getColumnX(COLUMN_OFFSET.field)}
         y={ROW_Y.field}
         source={FIELD_SYMBOLS[windingName]}
         color="flux"

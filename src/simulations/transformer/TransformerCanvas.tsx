@@ -30,7 +30,7 @@ import {
 } from './geometry';
 import {
   createArrowheadsPath,
-  createBentArrowPath,
+  createCurvedArrowPath,
   getCurrentArrowhead,
   getFieldArrowPoints,
   getFluxArrowheads,
@@ -117,7 +117,7 @@ const Indicators = observer(function Indicators({ store }: StoreProps): ReactEle
   const currentArrowheads = WINDING_NAMES.map((name) =>
     getCurrentArrowhead(name, windings[name].coil, state.phase),
   );
-  const fieldArrows = WINDING_NAMES.map((name) => createBentArrowPath(getFieldArrowPoints(name, state)));
+  const fieldArrows = WINDING_NAMES.map((name) => createCurvedArrowPath(getFieldArrowPoints(name, state)));
   const signs = WINDING_NAMES.flatMap((name) => getPolaritySigns(name, state.phase)).map(({ center, sign }) =>
     createSignPath(center, sign, POLARITY_ARM_LENGTH),
   );

@@ -71,14 +71,17 @@ export function computeLoopCount(turnCount: number): number {
 
 function createCircuitRoute(windingName: WindingName, coil: CoilGeometry): WireRoute {
   const outwardSign = OUTWARD_SIGN[windingName];
-  const createLead = (terminal: Point, railY: number): Point[] => [
+  const createLeadVertices = (terminal: Point, railY: number): Point[] => [
     terminal,
     { x: CENTER_X + outwardSign * LEAD_BEND_OFFSETS.inner, y: terminal.y },
     { x: CENTER_X + outwardSign * LEAD_BEND_OFFSETS.outer, y: railY },
     { x: getDeviceCenter(windingName).x, y: railY },
   ];
-  const upperLead = createLead(getCoilPoint(coil, 0), CIRCUIT_CENTER_Y - CIRCUIT_HALF_HEIGHT);
-  const lowerLead = createLead(getCoilPoint(coil, coil.loopCount), CIRCUIT_CENTER_Y + CIRCUIT_HALF_HEIGHT);
+  const upperLead = createLeadVertices(getCoilPoint(coil, 0), CIRCUIT_CENTER_Y - CIRCUIT_HALF_HEIGHT);
+  const lowerLead = createLeadVertices(
+    getCoilPoint(coil, coil.loopCount),
+    CIRCUIT_CENTER_Y + CIRCUIT_HALF_HEIGHT,
+  );
   return createWireRoute([...upperLead, ...lowerLead.reverse()], LEAD_CORNER_RADIUS);
 }
 

@@ -96,7 +96,7 @@ export function getFieldArrowPoints(
 }
 
 /** Returns a stroked subpath along `points`, with an open head that shrinks on a short shaft. */
-export function createBentArrowPath(points: readonly Point[]): string {
+export function createCurvedArrowPath(points: readonly Point[]): string {
   const [tail, previous, tip] = [points[0], points[points.length - 2], points[points.length - 1]];
   const barbLength = Math.min(FIELD_ARROW.barbLength, Math.hypot(tip.x - tail.x, tip.y - tail.y) / 2);
   const [firstBarb, secondBarb] = [-1, 1].map((side) =>

@@ -12,7 +12,7 @@ import { PARAMETERS } from './parameters';
 
 const DEFAULTS = createContext(transformer).parameters;
 
-function checkForAnyParameters(check) {
+function assertForAnyParameters(check) {
   fc.assert(fc.property(createParametersArbitrary(PARAMETERS), check));
 }
 
@@ -43,7 +43,7 @@ describe('120 V on a 400:30 transformer with a 6.92 Ω load (OpenStax)', () => {
 });
 
 test('P₁ = P₂ for any parameters', () => {
-  checkForAnyParameters((parameters) => {
+  assertForAnyParameters((parameters) => {
     const { primary, secondary } = computeWindings(parameters);
 
     expect(primary.power / secondary.power).toBeCloseTo(1, 12);
@@ -51,7 +51,7 @@ test('P₁ = P₂ for any parameters', () => {
 });
 
 test('the output power is the Joule heating of the load', () => {
-  checkForAnyParameters((parameters) => {
+  assertForAnyParameters((parameters) => {
     const { current, power } = computeWindings(parameters).secondary;
 
     expect(power / (current ** 2 * parameters.loadResistance)).toBeCloseTo(1, 12);
@@ -59,7 +59,7 @@ test('the output power is the Joule heating of the load', () => {
 });
 
 test('the ampere-turns of the two windings are equal', () => {
-  checkForAnyParameters((parameters) => {
+  assertForAnyParameters((parameters) => {
     const { primary, secondary } = computeWindings(parameters);
 
     expect(primary.current / secondary.current).toBeCloseTo(secondary.turnCount / primary.turnCount, 10);
@@ -67,7 +67,7 @@ test('the ampere-turns of the two windings are equal', () => {
 });
 
 test('the reflected resistance is V₁/I₁', () => {
-  checkForAnyParameters((parameters) => {
+  assertForAnyParameters((parameters) => {
     const { voltage, current } = computeWindings(parameters).primary;
 
     expect((computeReflectedResistance(parameters) * current) / voltage).toBeCloseTo(1, 12);
@@ -75,7 +75,7 @@ test('the reflected resistance is V₁/I₁', () => {
 });
 
 test('the peak flux satisfies the EMF equation V₁ = 4.443·f·N₁·Φ₀', () => {
-  checkForAnyParameters((parameters) => {
+  assertForAnyParameters((parameters) => {
     const { primaryVoltage, frequency, primaryTurnCount } = parameters;
 
     expect(primaryVoltage / (frequency * primaryTurnCount * computePeakFlux(parameters))).toBeCloseTo(

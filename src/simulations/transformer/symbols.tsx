@@ -11,7 +11,7 @@ const DARK_STEEL = { lit: '#46537A', shaded: '#262F4D', edge: '#46527A', seam: '
 const LIGHT_STEEL = { lit: '#E6EAF4', shaded: '#BFC8DC', edge: '#AAB4CC', seam: '#727E9E', rim: '#727E9E' };
 const SOURCE_RADIUS = 17;
 
-/** A stack of steel sheets, drawn from the rear to the front. */
+/** The laminations of the core, drawn from the rear to the front. */
 export const IronCore = memo(function IronCore(): ReactElement {
   const steel = useTheme().isDark ? DARK_STEEL : LIGHT_STEEL;
   const gradientId = useId();

@@ -100,8 +100,11 @@ const VectorTriad = memo(function VectorTriad({ isMean }: { readonly isMean: boo
   );
 });
 
-/** Returns what the learner must know to read the picture correctly, if anything. */
-function getNotice({ store, translate }: WaveProps, group: 'notices' | 'shortNotices'): string | undefined {
+/** Returns the notice of slow motion, of a time average or of hidden fields, or undefined if none applies. */
+function getNoticeText(
+  { store, translate }: WaveProps,
+  group: 'notices' | 'shortNotices',
+): string | undefined {
   const { parameters, speed } = store;
   const timeScale = computeTimeScale(parameters.frequency * speed);
   if (timeScale < 1) {
@@ -122,7 +125,7 @@ export const Annotations = observer(function Annotations(props: WaveProps): Reac
     speedSymbol: getSpeedSymbol(store.parameters),
     showsPoyntingVector: store.parameters.showsPoyntingVector,
     isMean: isEnergyFlashing(store),
-    notice: getNotice(props, isPresenting ? 'shortNotices' : 'notices'),
+    notice: getNoticeText(props, isPresenting ? 'shortNotices' : 'notices'),
   }));
   return (
     <>

@@ -28,7 +28,7 @@ interface WaveformProps {
   readonly waveform: Waveform;
 }
 
-/** The square that E and B span at one crest, which lets the eye follow that crest at v = λf. */
+/** The square that E and B span at one crest, which marks that crest as it moves at v = λf. */
 function CrestMarker({ waveform }: WaveformProps): ReactElement {
   const { onSurface } = usePalette();
   const position = Math.min(waveform.wavelength * waveform.cycleCount, AXIS_LENGTH);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { wrapToPeriod } from '../../physics/scalars';
 import { computeTimeScale, DisplayedPhase } from './displayedPhase';
 
-/** Returns the step that the eye sees in each of 50 frames, in cycles from −0.5 to 0.5. */
+/** Returns the apparent step in each of 50 frames, in cycles from −0.5 to 0.5. */
 function measureApparentSteps({ rate, framesPerSecond, wavelength = 1 }) {
   const phase = new DisplayedPhase(0);
   const cycleCounts = Array.from({ length: 51 }, (_, frame) =>
