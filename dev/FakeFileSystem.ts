@@ -1,9 +1,9 @@
 import type { FileSystem } from '../src/types/services';
 
-export type FileOperation = keyof FileSystem;
+type FileOperation = keyof FileSystem;
 
 /** The subset of Web Storage that holds the files: `localStorage` in the preview, a map in tests. */
-export type FileTable = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
+type FileTable = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
 export function createMemoryFileTable(files: Map<string, string>): FileTable {
   return {

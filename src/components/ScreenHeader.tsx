@@ -5,7 +5,7 @@ import { useTranslate } from '../i18n/localizationContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export const HEADER_HEIGHT = 52;
+const HEADER_HEIGHT = 52;
 
 interface ScreenHeaderProps {
   readonly title: string;

@@ -16,7 +16,7 @@ export interface QuantityText {
   readonly unit: string;
 }
 
-export interface NumberFormat {
+interface NumberFormat {
   readonly significantDigits?: number;
   /** Shows `+` before a positive value. */
   readonly isSigned?: boolean;
@@ -24,7 +24,7 @@ export interface NumberFormat {
   readonly keepsDecimal?: boolean;
 }
 
-export interface UnitPrefix {
+interface UnitPrefix {
   readonly symbol: string;
   readonly scale: number;
 }

@@ -2,11 +2,11 @@ import { convertFromSuperscript, SUPERSCRIPT_CHARACTERS } from './formatQuantity
 
 export type NumberError = 'empty' | 'notNumeric' | 'ambiguousComma' | 'tooLong';
 
-export type ParsedNumber =
+type ParsedNumber =
   | { readonly isValid: true; readonly value: number }
   | { readonly isValid: false; readonly error: NumberError };
 
-export interface NumberSyntax {
+interface NumberSyntax {
   /** A unit that may follow the number. */
   readonly unit?: string;
   /** The power of ten that applies when the text has none of its own. */

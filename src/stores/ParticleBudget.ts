@@ -1,6 +1,6 @@
 import { action, makeObservable, observable } from 'mobx';
 
-export const MAXIMUM_PARTICLE_COUNT = 200;
+const MAXIMUM_PARTICLE_COUNT = 200;
 const MINIMUM_PARTICLE_COUNT = 50;
 const REDUCTION_FACTOR = 0.75;
 const RECOVERY_STEP = 10;

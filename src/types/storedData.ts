@@ -2,7 +2,7 @@ import type { ExplanationLevel } from './explanation';
 import type { SimulationState, SimulationType } from './simulation';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   readonly theme: ThemePreference;

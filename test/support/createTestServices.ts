@@ -6,7 +6,7 @@ import { NATIVE_SHEETS } from '../../src/app/nativeSheets';
 import { FakeDeviceFlag } from './FakeDeviceFlag';
 import { FakeFrameScheduler } from './FakeFrameScheduler';
 
-export const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 };
+const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 };
 
 /** `files` is the document directory. Passing the same map again simulates a restart. */
 export function createTestServices({

@@ -1,7 +1,7 @@
 import type { ColorName } from '../../types/palette';
 
 /** A filled outline, or a run of text that the formula font lacks, at an origin on its baseline. */
-export type Mark = { readonly x: number; readonly y: number; readonly color: ColorName } & (
+type Mark = { readonly x: number; readonly y: number; readonly color: ColorName } & (
   { readonly outline: string } | { readonly text: string; readonly fontSize: number }
 );
 
@@ -13,7 +13,7 @@ export interface Box {
   readonly marks: readonly Mark[];
 }
 
-export interface PositionedBox {
+interface PositionedBox {
   readonly box: Box;
   readonly x: number;
   readonly y: number;

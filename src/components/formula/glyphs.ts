@@ -5,7 +5,7 @@ export const UNITS_PER_EM = 1000;
 
 export type GlyphStyle = 'upright' | 'italic' | 'bold';
 
-export interface Glyph {
+interface Glyph {
   readonly width: number;
   readonly ascent: number;
   readonly descent: number;

@@ -6,7 +6,7 @@ import type { FormulaNode } from './parseFormula';
 
 const LINE_GAP = 450;
 
-export interface FormulaFit {
+interface FormulaFit {
   readonly availableWidth: number;
   readonly preferredFontSize: number;
   /** The formula wraps rather than shrink below this size. */

@@ -4,7 +4,7 @@ import { type Box, combineBoxes, createRule, createSpace, joinHorizontally } fro
 import { findGlyph, type GlyphStyle, UNITS_PER_EM } from './glyphs';
 import type { FormulaNode, ScriptsNode, WrapperCommand } from './parseFormula';
 
-export interface LayoutStyle {
+interface LayoutStyle {
   readonly color: ColorName;
   readonly scale: number;
   readonly glyphStyle: GlyphStyle;

@@ -28,12 +28,12 @@ const RIGHT_MARGIN = 6;
 const LARGE_TEXT_FONT_SIZE = 16;
 
 /** A faint curve across the whole horizontal axis, which changes only with the parameters. */
-export interface GraphCurve {
+interface GraphCurve {
   readonly color: ColorName;
   readonly computeY: (x: number) => number;
 }
 
-export interface GraphPane {
+interface GraphPane {
   readonly yAxis: Axis;
   readonly height: number;
   readonly curves?: readonly GraphCurve[];

@@ -11,7 +11,7 @@ export const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 10 };
 export const CURVE_STROKE_WIDTH = 1.5;
 export const CURVE_OPACITY = 0.5;
 
-export interface SettledCurve {
+interface SettledCurve {
   readonly color: ColorName;
   /** Screen y of evenly spaced samples across the plot. All curves have the same number of samples. */
   readonly screenYs: readonly number[];

@@ -58,19 +58,3 @@ export function GraphPoint({ plot, color, x, y }: OverlayProps & Point): ReactEl
     />
   );
 }
-
-/** Dashed lines across the pane: vertical at the data value `x`, horizontal at the data value `y`. */
-export function GraphMarker({ plot, color, x, y }: OverlayProps & Partial<Point>): ReactElement {
-  const { bounds } = plot;
-  const verticalLine = x === undefined ? '' : `M${projectX(plot, x)} ${bounds.y}v${bounds.height}`;
-  const horizontalLine = y === undefined ? '' : `M${bounds.x} ${projectY(plot, y)}h${bounds.width}`;
-  return (
-    <Path
-      d={verticalLine + horizontalLine}
-      fill="none"
-      stroke={usePalette()[color]}
-      strokeWidth={1}
-      strokeDasharray="3 3"
-    />
-  );
-}

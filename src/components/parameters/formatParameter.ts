@@ -5,10 +5,7 @@ import type { NumberParameter } from '../../types/parameters';
 const MAXIMUM_TYPED_DIGITS = 6;
 
 /** Formats `value` in the slider's unit. A typed value keeps up to six digits; a derived one is rounded to three. */
-export function splitParameter(
-  { unit, unitScale = 1, notation }: NumberParameter,
-  value: number,
-): QuantityText {
+function splitParameter({ unit, unitScale = 1, notation }: NumberParameter, value: number): QuantityText {
   const scaledValue = removeRoundingError(value / unitScale);
   const isShortDecimal = Number(scaledValue.toPrecision(MAXIMUM_TYPED_DIGITS)) === scaledValue;
   const format = isShortDecimal ? { significantDigits: MAXIMUM_TYPED_DIGITS } : {};

@@ -1,10 +1,10 @@
 import { type CapacitorState, getLiveSample, getLiveSegment, getReferenceSegment } from './model';
 import { computeTimeConstant, type Sample, sampleSegment, type Segment } from './segment';
 
-export type GraphQuantity = 'charge' | 'current' | 'voltage';
+type GraphQuantity = 'charge' | 'current' | 'voltage';
 
 /** The part of the history that lies on the time axis. It stops changing once t passes the axis. */
-export interface Recording {
+interface Recording {
   readonly segments: readonly Segment[];
   readonly endSeconds: number;
 }

@@ -18,7 +18,7 @@ const OVERLAP_HALF_WIDTH = COIL_HALF_SIDE + 14;
 const CROSSING_MARK_PATH = 'm-2 0a2 2 0 0 0 4 0a2 2 0 0 0 -4 0m1.2 0a.8 .8 0 0 0 1.6 0a.8 .8 0 0 0 -1.6 0';
 
 /** A line parallel to the x axis, from the N pole to the S pole. */
-export interface FieldLine {
+interface FieldLine {
   readonly y: number;
   readonly z: number;
 }

@@ -5,7 +5,7 @@
 import { createIndices, interpolateLinearly } from '../../physics/scalars';
 import type { Point } from '../../types/geometry';
 
-export interface SpacePoint extends Point {
+interface SpacePoint extends Point {
   readonly z: number;
 }
 

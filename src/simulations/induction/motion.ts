@@ -22,7 +22,7 @@ const CATCH_UP_FACTOR = 0.8;
 /** Less time than this is the rounding error of a sum of frame times. */
 const TIME_TOLERANCE_SECONDS = 1e-9;
 
-export interface Move {
+interface Move {
   readonly targetPosition: number;
   readonly durationSeconds: number;
 }

@@ -43,7 +43,7 @@ export interface Ion extends Point {
   readonly scale: number;
 }
 
-export interface Ions {
+interface Ions {
   readonly cations: readonly Ion[];
   readonly anions: readonly Ion[];
 }

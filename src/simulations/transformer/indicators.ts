@@ -30,7 +30,7 @@ export interface Arrowhead {
   readonly signedLength: number;
 }
 
-export interface PolaritySign {
+interface PolaritySign {
   readonly center: Point;
   readonly sign: 1 | -1;
 }

@@ -14,7 +14,7 @@ export const WINDING_NAMES = ['primary', 'secondary'] as const;
 export type WindingName = (typeof WINDING_NAMES)[number];
 
 /** Voltages and currents are RMS, and the power is the mean over a cycle. */
-export interface WindingState {
+interface WindingState {
   readonly turnCount: number;
   readonly voltage: number;
   readonly current: number;

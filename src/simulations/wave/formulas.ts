@@ -9,7 +9,7 @@ import type { WaveContext } from './types';
 
 export type VariableKey = keyof WaveStrings['variables'];
 
-export type LiveFormulaKey =
+type LiveFormulaKey =
   | 'speedProduct'
   | 'speed'
   | 'phaseVelocity'
