@@ -53,8 +53,8 @@ const CIRCUIT_BOUNDS: Rectangle = {
 };
 const POLARITY_ARM_LENGTH = 4.5;
 
-function getAnimationState({ parameters, model, speed }: StoreProps['store']): AnimationState {
-  return { parameters, phase: model.phase, speed };
+function getAnimationState({ parameters, model, speed, isPaused }: StoreProps['store']): AnimationState {
+  return { parameters, phase: model.phase, speed, isPaused };
 }
 
 const latestWindings: Partial<Record<WindingName, { turnCount: number; geometry: WindingGeometry }>> = {};

@@ -56,6 +56,10 @@ test('a lamp that would flash too often shows half of its peak brightness', () =
   );
 });
 
+test('a paused lamp shows its instantaneous brightness at any speed', () => {
+  expect(computeLampBrightness({ ...VOLTAGE_PEAK, phase: 0, speed: 4, isPaused: true })).toBe(0);
+});
+
 test('more power makes the lamp brighter', () => {
   const parameters = { ...DEFAULTS, loadResistance: 50 };
 

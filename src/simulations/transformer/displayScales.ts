@@ -28,6 +28,7 @@ export interface AnimationState {
   readonly phase: number;
   /** Simulated seconds per real second. */
   readonly speed: number;
+  readonly isPaused: boolean;
 }
 
 /** Returns a fraction in (0, 1) that grows with `value`, and most steeply around `halfScaleValue`. */
@@ -55,8 +56,8 @@ export function computeSlowdownFactor(frequency: number, speed: number): number 
 }
 
 /** Returns the square of a normalized sinusoid, or its mean where the square would flash too often. */
-function computeIntensity(normalizedValue: number, { parameters, speed }: AnimationState): number {
-  const flashRate = 2 * computeAnimationFrequency(parameters.frequency) * speed;
+function computeIntensity(normalizedValue: number, { parameters, speed, isPaused }: AnimationState): number {
+  const flashRate = isPaused ? 0 : 2 * computeAnimationFrequency(parameters.frequency) * speed;
   return exceedsFlashLimit(flashRate) ? MEAN_SQUARE : normalizedValue ** 2;
 }
 
