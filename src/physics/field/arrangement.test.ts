@@ -1,6 +1,7 @@
 import {
   createArrangementSchema,
   createSourceId,
+  findSourceNearestProbe,
   findVacantPosition,
   moveSource,
   PLACED_SOURCE_SCHEMA,
@@ -39,4 +40,17 @@ test.each([
   ['a source outside the canvas', [createSource('1', 1.5)]],
 ])('the schema rejects %s', (_, sources) => {
   expect(SCHEMA.safeParse(createArrangement(...sources)).success).toBe(false);
+});
+
+test.each([
+  { probeX: 0.3, expectedId: '1' },
+  { probeX: 0.7, expectedId: '2' },
+  { probeX: 0.201, expectedId: undefined },
+])('the nearest source that is measurable from x = $probeX is $expectedId', ({ probeX, expectedId }) => {
+  const sources = [
+    { id: '1', x: 0.2, y: 0.5 },
+    { id: '2', x: 0.8, y: 0.5 },
+  ];
+
+  expect(findSourceNearestProbe({ sources, probePosition: { x: probeX, y: 0.5 } })?.id).toBe(expectedId);
 });

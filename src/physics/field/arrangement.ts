@@ -2,6 +2,7 @@ import { z, type ZodType } from 'zod';
 import type { Point } from '../../types/geometry';
 import { clamp, createIndices } from '../scalars';
 import { measureDistance } from '../vectors';
+import { CANVAS_SIDE, MINIMUM_DISTANCE } from './fieldLaw';
 import { findNearestPoint } from './findNearestPoint';
 
 /** Positions are fractions of the canvas's side, from its lower left corner, with y up. */
@@ -71,11 +72,19 @@ export function findSelectedSource<Source extends PlacedSource>({
   return sources.find(({ id }) => id === selectedId);
 }
 
+/**
+ * Returns undefined for an empty arrangement, and within `MINIMUM_DISTANCE` of a source, where the field law
+ * clamps the distance and the formula of one source no longer applies.
+ */
 export function findSourceNearestProbe<Source extends PlacedSource>({
   sources,
   probePosition,
 }: Arrangement<Source>): Source | undefined {
-  return sources.length > 0 ? findNearestPoint(sources, probePosition) : undefined;
+  if (sources.length === 0) {
+    return undefined;
+  }
+  const source = findNearestPoint(sources, probePosition);
+  return measureDistance(source, probePosition) < MINIMUM_DISTANCE / CANVAS_SIDE ? undefined : source;
 }
 
 export function clearSelection<Source extends PlacedSource>({

@@ -9,7 +9,6 @@ import {
 } from '../../i18n/formatQuantity';
 import { VACUUM_PERMEABILITY } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
-import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
 import { wrapToPeriod } from '../../physics/scalars';
 import { measureAngle, measureDistance } from '../../physics/vectors';
 import type { ExplanationLevel } from '../../types/explanation';
@@ -33,8 +32,6 @@ interface NearestMagnet {
   readonly fluxDensity: number;
 }
 
-/** In meters. The drawing clamps smaller distances, so the formula of a dipole no longer applies. */
-const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
 /** A typical strength of the Earth's field, in teslas. */
 const EARTH_FLUX_DENSITY = 50e-6;
 
@@ -59,13 +56,12 @@ export function splitAngle(angle: number | undefined): QuantityText {
 function measureNearestMagnet(model: MagneticModel): NearestMagnet | undefined {
   const { probePosition } = model;
   const magnet = findSourceNearestProbe(model);
-  const distance = magnet ? CANVAS_WIDTH * measureDistance(magnet, probePosition) : 0;
-  if (!magnet || distance < CLAMPED_DISTANCE) {
+  if (!magnet) {
     return undefined;
   }
   const bearing = measureAngle(magnet, probePosition);
   return {
-    distance,
+    distance: CANVAS_WIDTH * measureDistance(magnet, probePosition),
     polarAngle: Math.acos(Math.cos(bearing - magnet.angle)),
     moment: magnet.strength,
     fluxDensity: computeCompassReading([magnet], probePosition).fluxDensity,

@@ -2,7 +2,6 @@ import { colorize, tex, typesetValue } from '../../components/formula/formulaSou
 import { ABSENT_VALUE, formatQuantity, formatScientific } from '../../i18n/formatQuantity';
 import { COULOMB_CONSTANT } from '../../physics/constants';
 import { findSourceNearestProbe } from '../../physics/field/arrangement';
-import { CANVAS_SIDE, MINIMUM_DISTANCE } from '../../physics/field/fieldLaw';
 import { measureDistance } from '../../physics/vectors';
 import type { ExplanationLevel } from '../../types/explanation';
 import {
@@ -31,9 +30,6 @@ type ElectricFormulas = Record<
   string
 >;
 
-/** In meters. The drawing clamps smaller distances, so the formula of a point charge no longer applies. */
-const CLAMPED_DISTANCE = (CANVAS_WIDTH * MINIMUM_DISTANCE) / CANVAS_SIDE;
-
 const E = colorize('positive', 'E');
 const E_VECTOR = colorize('positive', tex`\bold{E}`);
 const F = colorize('charge', 'F');
@@ -48,10 +44,12 @@ const LAWS: Record<ExplanationLevel, string> = {
 /** Returns the distance from the probe to the nearest charge, and that charge's field alone. */
 function measureNearestCharge(model: ElectricModel): { distance: number; fieldStrength: number } | undefined {
   const charge = findSourceNearestProbe(model);
-  const distance = charge ? CANVAS_WIDTH * measureDistance(charge, model.probePosition) : 0;
-  return charge && distance >= CLAMPED_DISTANCE
-    ? { distance, fieldStrength: computeFieldStrength([charge], model.probePosition) }
-    : undefined;
+  return (
+    charge && {
+      distance: CANVAS_WIDTH * measureDistance(charge, model.probePosition),
+      fieldStrength: computeFieldStrength([charge], model.probePosition),
+    }
+  );
 }
 
 export function formatFieldStrength({ sources, probePosition }: ElectricModel): string {
