@@ -28,7 +28,6 @@ interface ToastCardProps {
 function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement | null {
   const palette = usePalette();
   const Icon = type === 'error' ? CircleAlert : Info;
-  const accentColor = type === 'error' ? palette.error : palette.primary;
   if (!message) {
     return null;
   }
@@ -36,12 +35,12 @@ function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement |
     <View
       aria-hidden={!isVisible}
       testID="toast"
-      style={[styles.card, { backgroundColor: palette.surfaceVariant, borderColor: accentColor }]}
+      style={[styles.card, { backgroundColor: type === 'error' ? palette.error : palette.onSurface }]}
     >
       <View>
-        <Icon size={20} color={accentColor} />
+        <Icon size={20} color={palette.onPrimary} />
       </View>
-      <AppText variant="button" style={styles.message}>
+      <AppText variant="button" color="onPrimary" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -76,7 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 14,
     borderRadius: CARD_RADIUS,
-    borderWidth: 1,
     boxShadow: '0 6px 24px #00000047',
   },
   message: { flexShrink: 1 },

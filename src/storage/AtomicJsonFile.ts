@@ -2,7 +2,7 @@ import type { FileSystem } from '../types/services';
 
 export const MAXIMUM_FILE_BYTES = 16 * 1024 * 1024;
 
-export type FileContent =
+type FileContent =
   { readonly kind: 'missing' | 'malformed' } | { readonly kind: 'json'; readonly json: unknown };
 
 /**

@@ -7,6 +7,8 @@ export const TOUCH_TARGET_SIZE = 44;
 /** How far a finger moves before its touch counts as a drag. */
 export const TOUCH_SLOP = 8;
 export const PILL_RADIUS = TOUCH_TARGET_SIZE / 2;
+/** A screen whose shorter side is at least this long is a tablet's. */
+export const TABLET_MINIMUM_SIDE = 600;
 export const MINIMUM_FONT_SIZE = 11;
 export const PRESENTATION_FONT_SIZE = 20;
 export const MAXIMUM_FONT_SCALE = 2;

@@ -9,7 +9,7 @@ import { PreviewPage } from './PreviewPage';
 const PREVIEW_DIRECTORY = 'build/preview';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const DEVICES = {
+const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   smallPhone: { width: 320, height: 568, insets: { top: 20 } },
   landscapePhone: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },

@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
 import { Glow } from './Glow';
 
-export const LAMP_RADIUS = 15;
+const LAMP_RADIUS = 15;
 export const LAMP_GLOW_RADIUS = 44;
 
 /** The circuit symbol of a lamp. A change of `brightness`, from 0 to 1, changes two nodes, or three as the cross darkens. */

@@ -4,7 +4,7 @@ import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
 import { TextLabel } from '../labels';
 
-export const METER_RADIUS = 18;
+const METER_RADIUS = 18;
 
 /** The circuit symbol of an ammeter or a voltmeter. */
 export const Meter = memo(function Meter({

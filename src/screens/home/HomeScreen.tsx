@@ -6,7 +6,9 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useFontScale } from '../../components/layoutContexts';
 import { useTranslate } from '../../i18n/localizationContext';
+import { clamp } from '../../physics/scalars';
 import { useAppStores } from '../../stores/AppStores';
+import { TABLET_MINIMUM_SIDE } from '../../theme/metrics';
 import type { SimulationType } from '../../types/simulation';
 import { useAppNavigation } from '../routes';
 import { BannerAd } from './BannerAd';
@@ -15,8 +17,8 @@ import { SimulationCard } from './SimulationCard';
 const MARGIN = 16;
 const GAP = 12;
 const MINIMUM_CARD_WIDTH = 134;
-/** Ten cards fill whole rows of five or two. Three columns keep the pictures large on an upright tablet. */
-const COLUMN_COUNTS = [5, 3, 2, 1];
+/** The most columns for each kind of screen, chosen so that the cards fill a tablet and a phone shows two rows. */
+const MAXIMUM_COLUMN_COUNTS = { portrait: 3, landscapeTablet: 4, landscapePhone: 5 };
 
 export function HomeScreen(): ReactElement {
   const stores = useAppStores();
@@ -27,13 +29,11 @@ export function HomeScreen(): ReactElement {
   const fontScale = useFontScale();
 
   const gridWidth = frame.width - insets.left - insets.right - 2 * MARGIN;
-  const getCardWidth = (columnCount: number): number =>
-    Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount);
-  const maximumColumnCount = frame.width > frame.height ? 5 : 3;
-  const columnCount =
-    COLUMN_COUNTS.find(
-      (count) => count <= maximumColumnCount && getCardWidth(count) >= MINIMUM_CARD_WIDTH * fontScale,
-    ) ?? 1;
+  const landscapeKind = frame.height >= TABLET_MINIMUM_SIDE ? 'landscapeTablet' : 'landscapePhone';
+  const maximumColumnCount = MAXIMUM_COLUMN_COUNTS[frame.width > frame.height ? landscapeKind : 'portrait'];
+  const fittingColumnCount = Math.floor((gridWidth + GAP) / (MINIMUM_CARD_WIDTH * fontScale + GAP));
+  const columnCount = clamp(fittingColumnCount, 1, maximumColumnCount);
+  const cardWidth = Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount);
   const sidePadding = { paddingLeft: insets.left + MARGIN, paddingRight: insets.right + MARGIN };
 
   const openSimulation = useCallback(
@@ -69,7 +69,7 @@ export function HomeScreen(): ReactElement {
           <SimulationCard
             key={definition.type}
             definition={definition}
-            width={getCardWidth(columnCount)}
+            width={cardWidth}
             onOpen={openSimulation}
           />
         ))}

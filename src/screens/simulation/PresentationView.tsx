@@ -5,12 +5,11 @@ import { MinimumFontSizeContext, MinimumPlotHeightContext } from '../../componen
 import { getSliderNames } from '../../components/parameters/SliderCard';
 import { useSimulationTranslate } from '../../i18n/localizationContext';
 import { useAppStores } from '../../stores/AppStores';
-import { PRESENTATION_FONT_SIZE } from '../../theme/metrics';
+import { PRESENTATION_FONT_SIZE, TABLET_MINIMUM_SIDE } from '../../theme/metrics';
 import { useAppNavigation } from '../routes';
 import { LiveFormula } from './LiveFormula';
 import { PresentationSlider } from './PresentationSlider';
 import { PresentationToolbar } from './PresentationToolbar';
-import { TABLET_MINIMUM_SIDE } from './screenLayout';
 import type { SimulationStoreProps } from './simulationContext';
 import { SimulationLayout } from './SimulationLayout';
 

@@ -1,14 +1,14 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { clamp } from '../../physics/scalars';
+import { TABLET_MINIMUM_SIDE } from '../../theme/metrics';
 import type { Size } from '../../types/geometry';
 
-export const TABLET_MINIMUM_SIDE = 600;
 const MINIMUM_PANEL_WIDTH = 320;
 const PANEL_SIZE = { widthFraction: 0.4, maximumWidth: 420 };
 /** Large text needs a wider panel. */
 const PRESENTATION_PANEL_SIZE = { widthFraction: 0.5, maximumWidth: 480 };
 
-export interface ScreenLayout {
+interface ScreenLayout {
   /** True when the panel is beside the canvas, and false when it is below. */
   readonly isWide: boolean;
   readonly canvasRegion: Size;

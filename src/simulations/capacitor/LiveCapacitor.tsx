@@ -12,7 +12,7 @@ import type { CapacitorProps, CapacitorStoreProps } from './types';
 import { useHeldScale } from './useHeldScale';
 
 /** The capacitor voltage at which the plates have 63% of their full color. */
-const TINT_VOLTAGE = 1.5;
+const TINT_VOLTAGE = 0.4;
 
 interface LivePlatesProps extends CapacitorStoreProps {
   readonly width: number;

@@ -133,7 +133,7 @@ export function PlateTint({ width, intensity }: PlatesProps & { readonly intensi
   );
 }
 
-/** `signCount` signs on each plate, and field lines from + to − whose number is proportional to it. */
+/** `signCount` signs on each plate, and field lines from + to − in proportion, and the plates' lit edges. */
 export const PlateCharges = memo(function PlateCharges({
   width,
   signCount,
@@ -157,6 +157,11 @@ export const PlateCharges = memo(function PlateCharges({
         strokeWidth={1.4}
         strokeLinejoin="round"
         testID="field-lines"
+      />
+      <Path
+        d={`M${CAPACITOR_CENTER.x - width / 2} ${UPPER_PLATE_TOP}h${width}m0 ${GAP_BOTTOM - UPPER_PLATE_TOP}h${-width}`}
+        stroke={palette.onFill}
+        strokeOpacity={0.55}
       />
       <Path d={createSignsPath(1, UPPER_PLATE_TOP)} {...signProps} testID="positive-signs" />
       <Path d={createSignsPath(-1, GAP_BOTTOM)} {...signProps} testID="negative-signs" />

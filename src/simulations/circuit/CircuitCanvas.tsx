@@ -1,61 +1,80 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { Path, Rect } from 'react-native-svg';
 import { CanvasLayer } from '../../drawing/CanvasLayer';
 import { DotGrid } from '../../drawing/DotGrid';
 import { MathLabel, TextLabel } from '../../drawing/labels';
+import { createPolylinePath } from '../../drawing/paths';
 import { Arrow } from '../../drawing/symbols/Arrow';
-import { Battery, BATTERY_TERMINAL_OFFSET } from '../../drawing/symbols/Battery';
+import { Battery } from '../../drawing/symbols/Battery';
 import { Glow } from '../../drawing/symbols/Glow';
 import { Meter } from '../../drawing/symbols/Meter';
 import { Resistor } from '../../drawing/symbols/Resistor';
 import { Wire } from '../../drawing/symbols/Wire';
+import { useViewport } from '../../drawing/viewport';
 import { WireParticles } from '../../drawing/WireParticles';
-import { createWireRoute } from '../../drawing/wireRoute';
 import { computeLogarithmicFraction } from '../../physics/scalars';
+import { usePalette } from '../../theme/theme';
 import { formatValues } from './formulas';
+import {
+  BOTTOM,
+  CENTER,
+  HIGH_SIDE,
+  LEFT,
+  LOOP,
+  PARTICLE_BOUNDS,
+  RESISTOR_SIZE,
+  RIGHT,
+  TOP,
+} from './geometry';
 import { computeCurrent, computePower } from './model';
 import { PARAMETERS } from './parameters';
 import type { CircuitProps } from './types';
 
-export const CANVAS_SIZE = { width: 400, height: 268 };
-
-const [LEFT, RIGHT, TOP, BOTTOM] = [62, 338, 52, 220];
-const CENTER = { x: (LEFT + RIGHT) / 2, y: (TOP + BOTTOM) / 2 };
-const CORNER_RADIUS = 24;
 /** Canvas units that a particle moves for each coulomb, which makes its speed proportional to the current. */
 const TRAVEL_PER_COULOMB = 400;
 /** The range of power, in watts, over which the resistor's glow grows. */
 const [DIMMEST_POWER, BRIGHTEST_POWER] = [1e-3, 576];
 
-/** Both routes run in the direction of the conventional current. */
-const HIGH_SIDE_VERTICES = [
-  { x: LEFT, y: CENTER.y - BATTERY_TERMINAL_OFFSET },
-  { x: LEFT, y: TOP },
-  { x: RIGHT, y: TOP },
-  { x: RIGHT, y: CENTER.y },
-];
-const LOW_SIDE_VERTICES = [
-  { x: RIGHT, y: BOTTOM },
-  { x: LEFT, y: BOTTOM },
-  { x: LEFT, y: CENTER.y + BATTERY_TERMINAL_OFFSET },
-];
-const HIGH_SIDE = createWireRoute(HIGH_SIDE_VERTICES, CORNER_RADIUS);
-const LOOP = createWireRoute([...HIGH_SIDE_VERTICES.slice(0, -1), ...LOW_SIDE_VERTICES], CORNER_RADIUS);
-const PARTICLE_BOUNDS = { x: LEFT - 8, y: TOP - 8, width: RIGHT - LEFT + 16, height: BOTTOM - TOP + 16 };
+/** The band's width at the highest voltage. */
+const MAXIMUM_BAND_WIDTH = 24;
 
+/** A green band shows the potential by its width: constant along the upper wire, and falling through the resistor. */
 const Wiring = observer(function Wiring({ store }: CircuitProps): ReactElement {
+  const palette = usePalette();
   const { parameters } = store;
   const heat = computeLogarithmicFraction(computePower(parameters), DIMMEST_POWER, BRIGHTEST_POWER);
+  const voltageFraction = parameters.voltage / PARAMETERS.voltage.maximum;
+  const bandWidth = MAXIMUM_BAND_WIDTH * voltageFraction;
+  const { width, height } = RESISTOR_SIZE;
+  const resistorTop = CENTER.y - height / 2;
+  const dropPath = createPolylinePath([
+    { x: RIGHT - bandWidth / 2, y: resistorTop },
+    { x: RIGHT + bandWidth / 2, y: resistorTop },
+    { x: RIGHT, y: resistorTop + height },
+  ]);
   return (
     <>
-      <Glow x={RIGHT} y={CENTER.y} radius={44 + 18 * heat} intensity={heat} />
-      <Wire route={LOOP} />
-      <Wire
-        route={HIGH_SIDE}
-        color="voltage"
-        width={4}
-        opacity={Math.sqrt(parameters.voltage / PARAMETERS.voltage.maximum)}
+      <Glow x={RIGHT} y={CENTER.y} radius={48 + 14 * heat} intensity={heat} />
+      <Path
+        d={HIGH_SIDE.path}
+        fill="none"
+        stroke={palette.voltage}
+        strokeOpacity={0.26}
+        strokeWidth={bandWidth}
       />
+      <Wire route={LOOP} />
+      <Wire route={HIGH_SIDE} color="voltage" opacity={Math.sqrt(voltageFraction)} />
+      <Resistor x={RIGHT} y={CENTER.y} width={width} height={height} />
+      <Rect
+        x={RIGHT - width / 2}
+        y={resistorTop}
+        width={width}
+        height={height}
+        fill={palette.glow}
+        fillOpacity={0.5 * heat ** 2}
+      />
+      <Path d={dropPath} fill={palette.voltage} fillOpacity={0.4} />
     </>
   );
 });
@@ -79,6 +98,7 @@ const Particles = observer(function Particles({ store }: CircuitProps): ReactEle
 const Annotations = observer(function Annotations({ store, translate }: CircuitProps): ReactElement {
   const { parameters } = store;
   const values = formatValues(parameters);
+  const { isPresenting } = useViewport();
   const valueProps = { fontSize: 16, isBold: true };
   const [lowerLeft, lowerRight] = [-24, 24].map((offset) => ({ x: CENTER.x + offset, y: BOTTOM + 23 }));
   return (
@@ -93,17 +113,30 @@ const Annotations = observer(function Annotations({ store, translate }: CircuitP
       />
       <TextLabel x={CENTER.x} y={TOP + 38} text={values.current} color="current" {...valueProps} />
       <TextLabel
-        x={RIGHT - 24}
+        x={RIGHT - 26}
         y={CENTER.y}
         text={values.resistance}
         color="primary"
         anchor="end"
         {...valueProps}
       />
+      {parameters.voltage > 0 && !isPresenting && (
+        <>
+          <TextLabel
+            x={LEFT + 8}
+            y={TOP - 27}
+            text={translate('canvas.highPotential')}
+            color="voltage"
+            anchor="start"
+          />
+          <TextLabel x={LEFT + 8} y={BOTTOM + 23} text={translate('canvas.lowPotential')} anchor="start" />
+          <TextLabel x={RIGHT - 26} y={CENTER.y + 21} text={values.power} anchor="end" />
+        </>
+      )}
       {parameters.voltage > 0 && (
         <>
-          <Arrow start={{ x: 244, y: TOP - 22 }} end={{ x: 290, y: TOP - 22 }} color="current" />
-          <MathLabel x={304} y={TOP - 22} source="I" color="current" />
+          <Arrow start={{ x: 244, y: TOP - 27 }} end={{ x: 290, y: TOP - 27 }} color="current" />
+          <MathLabel x={304} y={TOP - 27} source="I" color="current" />
           {parameters.flowConvention === 'electrons' ? (
             <>
               <Arrow start={lowerLeft} end={lowerRight} color="negative" />
@@ -137,7 +170,6 @@ export function CircuitCanvas(props: CircuitProps): ReactElement {
       <CanvasLayer>
         <Battery x={LEFT} y={CENTER.y} positiveSide="top" />
         <Meter x={CENTER.x} y={TOP} letter="A" />
-        <Resistor x={RIGHT} y={CENTER.y} width={24} height={68} />
         <Annotations {...props} />
       </CanvasLayer>
     </>

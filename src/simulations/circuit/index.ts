@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineSimulation } from '../defineSimulation';
-import { CANVAS_SIZE, CircuitCanvas } from './CircuitCanvas';
+import { CircuitCanvas } from './CircuitCanvas';
 import { CircuitGraph } from './CircuitGraph';
 import { CircuitPanel } from './CircuitPanel';
 import { CircuitThumbnail } from './CircuitThumbnail';
 import { EXAMPLES } from './examples';
 import { describeState, getExplanation, QUESTIONS } from './explanation';
 import { getFormula } from './formulas';
+import { CANVAS_SIZE } from './geometry';
 import { advanceCircuit, type CircuitModel } from './model';
 import { type CircuitParameters, PARAMETERS } from './parameters';
 import { type CircuitStrings, en } from './strings/en';

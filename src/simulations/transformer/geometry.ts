@@ -22,8 +22,10 @@ export const CIRCUIT_HALF_HEIGHT = 45;
 export const OUTWARD_SIGN: Record<WindingName, 1 | -1> = { primary: -1, secondary: 1 };
 /** Distances from the canvas's center line. */
 const DEVICE_OFFSET = 160;
-const LEAD_BEND_OFFSETS = { inner: 120, outer: 129 };
-const LEAD_CORNER_RADIUS = 12;
+const LEAD_BEND_OFFSET = 124;
+const LEAD_CORNER_RADIUS = 8;
+/** A lead whose terminal is nearer to its rail than this runs straight, without two tight bends. */
+const MINIMUM_LEAD_STEP = 10;
 
 const COIL_RADIUS = 31;
 /** Positive, since the core is seen from above. */
@@ -71,12 +73,12 @@ export function computeLoopCount(turnCount: number): number {
 
 function createCircuitRoute(windingName: WindingName, coil: CoilGeometry): WireRoute {
   const outwardSign = OUTWARD_SIGN[windingName];
-  const createLeadVertices = (terminal: Point, railY: number): Point[] => [
-    terminal,
-    { x: CENTER_X + outwardSign * LEAD_BEND_OFFSETS.inner, y: terminal.y },
-    { x: CENTER_X + outwardSign * LEAD_BEND_OFFSETS.outer, y: railY },
-    { x: getDeviceCenter(windingName).x, y: railY },
-  ];
+  const bendX = CENTER_X + outwardSign * LEAD_BEND_OFFSET;
+  const deviceX = getDeviceCenter(windingName).x;
+  const createLeadVertices = (terminal: Point, railY: number): Point[] =>
+    Math.abs(railY - terminal.y) < MINIMUM_LEAD_STEP
+      ? [terminal, { x: deviceX, y: terminal.y }]
+      : [terminal, { x: bendX, y: terminal.y }, { x: bendX, y: railY }, { x: deviceX, y: railY }];
   const upperLead = createLeadVertices(getCoilPoint(coil, 0), CIRCUIT_CENTER_Y - CIRCUIT_HALF_HEIGHT);
   const lowerLead = createLeadVertices(
     getCoilPoint(coil, coil.loopCount),

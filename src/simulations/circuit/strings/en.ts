@@ -6,7 +6,7 @@ export const en = {
     resistance: 'Resistance',
     flowConvention: { label: 'Particles show', current: 'Current', electrons: 'Electrons' },
   },
-  canvas: { electrons: 'Electrons' },
+  canvas: { electrons: 'Electrons', highPotential: 'High potential', lowPotential: 'Low potential' },
   graph: {
     title: 'Current in {{unit}} against voltage',
     area: 'Shaded area: power',

@@ -9,7 +9,7 @@ export const ja: JapaneseStrings<CircuitStrings> = {
     resistance: '抵抗',
     flowConvention: { label: '粒の表示', current: '電流', electrons: '電子' },
   },
-  canvas: { electrons: '電子' },
+  canvas: { electrons: '電子', highPotential: '電位が高い', lowPotential: '電位が低い' },
   graph: {
     title: '電流〔{{unit}}〕と電圧',
     area: '長方形の面積：電力',

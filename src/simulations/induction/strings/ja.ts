@@ -3,7 +3,7 @@ import type { InductionStrings } from './en';
 
 export const ja: JapaneseStrings<InductionStrings> = {
   title: '電磁誘導',
-  subject: '磁石の動きと誘導電流',
+  subject: '磁石と誘導電流',
   explanationTitle: '電磁誘導',
   parameters: {
     turnCount: '巻数',
