@@ -11,7 +11,9 @@ export interface Plot {
 }
 
 function getAxisFraction({ minimum, maximum }: Axis, value: number): number {
-  return clamp((value - minimum) / (maximum - minimum), 0, 1);
+  // This runs for every point of every trace, where a call of the imported `clamp` is measurable.
+  const fraction = (value - minimum) / (maximum - minimum);
+  return fraction < 0 ? 0 : fraction > 1 ? 1 : fraction;
 }
 
 function roundToTenth(coordinate: number): number {
