@@ -21,5 +21,7 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(defaultConfig, {
   resolver: { platforms: [...defaultConfig.resolver.platforms, 'web'], resolveRequest },
-  server: { enhanceMiddleware: createPreviewMiddleware },
+  server: {
+    enhanceMiddleware: (middleware) => createPreviewMiddleware(middleware, defaultConfig.server.port),
+  },
 });

@@ -1,10 +1,14 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
+const { parseArgs } = require('node:util');
 
 const BUNDLE_URL = '/dev/preview.bundle?platform=web&dev=true';
 
 /** Adds the preview page and the local ad endpoint to Metro's server, whose `/` belongs to the React Native CLI. */
-function createPreviewMiddleware(metroMiddleware) {
+function createPreviewMiddleware(metroMiddleware, defaultPort) {
+  const { port = defaultPort } = parseArgs({ options: { port: { type: 'string' } }, strict: false }).values;
+  console.log(`Preview: http://localhost:${port}/preview`);
+
   return (request, response, next) => {
     const [pathname] = request.url.split('?');
     if (pathname === '/preview') {
