@@ -107,7 +107,9 @@ export function Graph(props: GraphProps): ReactElement {
       points: sampleFunction(computeY, xAxis.minimum, xAxis.maximum, curveIntervalCount),
     })),
   );
-  const [settledCurves, changingCurves] = isChanging ? [[], curves] : [curves, []];
+  const gridLineYs = plots.flatMap((plot) => plot.yAxis.ticks.map(({ value }) => projectY(plot, value)));
+  // The chart is too slow to follow a drag, so it is hidden, unchanged, until the release.
+  const isChartHidden = isChanging && curves.length > 0;
 
   return (
     <PanelCard style={styles.card}>
@@ -118,26 +120,40 @@ export function Graph(props: GraphProps): ReactElement {
         {headerAccessory}
       </View>
       <View accessible role="img" aria-label={accessibilityLabel} testID="graph" style={size}>
-        <SettledChart
-          bounds={{ ...firstBounds, height: bottom - firstBounds.y }}
-          gridLineYs={plots.flatMap((plot) => plot.yAxis.ticks.map(({ value }) => projectY(plot, value)))}
-          curves={settledCurves.map(({ plot, color, points }) => ({
-            color,
-            screenYs: points.map(({ y }) => projectY(plot, y)),
-          }))}
-        />
+        <View style={[StyleSheet.absoluteFill, isChartHidden && styles.hidden]}>
+          <SettledChart
+            isFrozen={isChartHidden}
+            bounds={{ ...firstBounds, height: bottom - firstBounds.y }}
+            gridLineYs={gridLineYs}
+            curves={
+              isChartHidden
+                ? []
+                : curves.map(({ plot, color, points }) => ({
+                    color,
+                    screenYs: points.map(({ y }) => projectY(plot, y)),
+                  }))
+            }
+          />
+        </View>
         <AxisLabels plots={plots} size={size} />
         <Svg {...size} style={StyleSheet.absoluteFill}>
-          {changingCurves.map(({ plot, color, points }, index) => (
+          {isChartHidden && (
             <Path
-              key={index}
-              d={createTracePath(plot, points)}
-              fill="none"
-              stroke={palette[color]}
-              strokeWidth={CURVE_STROKE_WIDTH}
-              strokeOpacity={CURVE_OPACITY}
+              d={gridLineYs.map((y) => `M${firstBounds.x} ${y}h${firstBounds.width}`).join('')}
+              stroke={palette.outline}
             />
-          ))}
+          )}
+          {isChartHidden &&
+            curves.map(({ plot, color, points }, index) => (
+              <Path
+                key={index}
+                d={createTracePath(plot, points)}
+                fill="none"
+                stroke={palette[color]}
+                strokeWidth={CURVE_STROKE_WIDTH}
+                strokeOpacity={CURVE_OPACITY}
+              />
+            ))}
           {renderOverlay(plots)}
         </Svg>
         {onCursorChange && <GraphCursorArea plot={plots[0]} onCursorChange={onCursorChange} />}
@@ -148,6 +164,7 @@ export function Graph(props: GraphProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 10 },
+  hidden: { opacity: 0 },
   title: { flexShrink: 1 },
   header: {
     flexDirection: 'row',

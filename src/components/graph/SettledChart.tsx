@@ -20,8 +20,14 @@ interface SettledCurve {
 interface SettledChartProps {
   /** The rectangle that encloses all panes. */
   readonly bounds: Rectangle;
+  /** Keeps the present picture, whatever the other props are. */
+  readonly isFrozen?: boolean;
   readonly gridLineYs: readonly number[];
   readonly curves: readonly SettledCurve[];
+}
+
+function canSkipRender(previous: SettledChartProps, next: SettledChartProps): boolean {
+  return next.isFrozen === true || compareStructural(previous, next);
 }
 
 function formatNoLabel(): string {
@@ -82,6 +88,6 @@ export const SettledChart = memo(function SettledChart({
       />
     </View>
   );
-}, compareStructural);
+}, canSkipRender);
 
 const styles = StyleSheet.create({ chart: { position: 'absolute', pointerEvents: 'none' } });

@@ -20,6 +20,16 @@ interface ValueButtonProps extends ParameterControlProps {
   readonly parameter: NumberParameter;
 }
 
+/** The only part of the button that renders at each step of a drag. */
+const ValueText = observer(function ValueText({
+  store,
+  name,
+  parameter,
+}: Omit<ValueButtonProps, 'label'>): ReactElement {
+  const value = selectValue(() => store.parameters[name] as number);
+  return <AppText variant="button">{formatParameter(parameter, value)}</AppText>;
+});
+
 const ValueButton = observer(function ValueButton({
   store,
   name,
@@ -29,19 +39,18 @@ const ValueButton = observer(function ValueButton({
   const translate = useTranslate();
   const palette = usePalette();
   const [isDialogOpen, setDialogOpen] = useState(false);
-  const value = selectValue(() => store.parameters[name] as number);
-  const valueText = formatParameter(parameter, value);
+  const value = selectValue(() => store.sampledState.parameters[name] as number);
   return (
     <>
       <Touchable
-        aria-label={translate('common.labeledValue', { label, value: valueText })}
+        aria-label={translate('common.labeledValue', { label, value: formatParameter(parameter, value) })}
         accessibilityHint={translate('valueDialog.edit')}
         onPress={() => setDialogOpen(true)}
         testID={`parameter-${name}`}
         style={styles.valueButton}
       >
         <View style={[styles.valuePill, { backgroundColor: palette.surfaceVariant }]}>
-          <AppText variant="button">{valueText}</AppText>
+          <ValueText store={store} name={name} parameter={parameter} />
         </View>
       </Touchable>
       {isDialogOpen && (
