@@ -20,6 +20,9 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(defaultConfig, {
+  // Inline requires would make every use of an imported name a call, in every frame, and would load the chart
+  // library while a simulation opens.
+  transformer: { getTransformOptions: async () => ({ transform: { inlineRequires: false } }) },
   resolver: { platforms: [...defaultConfig.resolver.platforms, 'web'], resolveRequest },
   server: {
     enhanceMiddleware: (middleware) => createPreviewMiddleware(middleware, defaultConfig.server.port),
