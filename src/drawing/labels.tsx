@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
 import { estimateTextWidth } from '../components/estimateTextWidth';
 import { FormulaMarks } from '../components/formula/FormulaMarks';
@@ -53,7 +53,7 @@ export const MathLabel = memo(function MathLabel(
   const { x, y, source, color = 'onSurface', anchor = 'middle' } = props;
   const fontSize = useLabelFontSize(props.fontSize ?? 18);
   const scale = fontSize / UNITS_PER_EM;
-  const box = layOutLine(parseFormula(source), color);
+  const box = useMemo(() => layOutLine(parseFormula(source), color), [source, color]);
   const left = x - ANCHOR_FRACTIONS[anchor] * box.width * scale;
   return (
     <G transform={`translate(${left} ${y + 0.3 * fontSize}) scale(${scale})`}>

@@ -14,6 +14,15 @@ export function createPolylinePath(points: readonly Point[]): string {
   return points.length === 0 ? '' : `M${points.map(formatPoint).join('L')}`;
 }
 
+/** Returns the shape of a polyline, to follow a move to any point. Rounding errors do not add up along it. */
+export function createRelativePolylinePath(points: readonly Point[]): string {
+  const vertices = points.map(({ x, y }) => ({ x: roundCoordinate(x), y: roundCoordinate(y) }));
+  const steps = vertices
+    .slice(1)
+    .map(({ x, y }, index) => ({ x: x - vertices[index].x, y: y - vertices[index].y }));
+  return `l${steps.map(formatPoint).join(' ')}`;
+}
+
 /** Returns a subpath that a round-capped stroke draws as a disc, so that many dots share one node. */
 export function createDotPath(center: Point): string {
   return `M${formatPoint(center)}h.1`;

@@ -39,15 +39,15 @@ export function createLocalization(language: Language, catalog: Catalog): Locali
   });
 
   function createTranslator<Strings = StringTree>(namespace: string): Translate<Strings> {
-    // Readouts look up the same labels ten times a second, and a lookup in i18next is slow without a JIT.
-    const constantStrings = new Map<string, string>();
+    // Readouts look up the same strings ten times a second, and a lookup in i18next is slow without a JIT.
+    const templates = new Map<string, string>();
     return (key: string, values) => {
-      if (values) {
-        return i18n.t(key, { ns: namespace, count: values.count as number | undefined, replace: values });
+      if (values?.count !== undefined) {
+        return i18n.t(key, { ns: namespace, count: values.count as number, replace: values });
       }
-      const text = constantStrings.get(key) ?? i18n.t(key, { ns: namespace });
-      constantStrings.set(key, text);
-      return text;
+      const template = templates.get(key) ?? i18n.t(key, { ns: namespace, skipInterpolation: true });
+      templates.set(key, template);
+      return values ? i18n.services.interpolator.interpolate(template, values, language, {}) : template;
     };
   }
 

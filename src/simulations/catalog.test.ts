@@ -7,6 +7,7 @@ import {
   getExplanationFormulas,
   setParameters,
 } from '../../test/support/simulationFixtures';
+import { listMarks } from '../components/formula/boxes';
 import { fitFormula } from '../components/formula/layOutFormula';
 import { parseFormula } from '../components/formula/parseFormula';
 import { createSliderStops } from '../components/parameters/sliderStops';
@@ -147,7 +148,7 @@ describe.each(CATALOG.map((definition) => [definition.type, definition]))('%s', 
               ...getExplanationFormulas(definition, context),
             ]) {
               const { fontSize, box } = fitFormula(parseFormula(source), SMALL_PHONE_FIT);
-              const fallbackCharacters = box.marks.filter(
+              const fallbackCharacters = listMarks(box).filter(
                 (mark) => 'text' in mark && !/[\u3000-\uFF60]/.test(mark.text),
               );
 

@@ -7,6 +7,7 @@ function startClock() {
   const clock = new SimulationClock(scheduler, (deltaSeconds) => deltas.push(deltaSeconds));
   clock.start();
   scheduler.runFrame(0);
+  deltas.length = 0;
   return { scheduler, clock, deltas };
 }
 
@@ -35,7 +36,7 @@ test('does not report the time during which it was stopped', () => {
   scheduler.runFrame(20);
   scheduler.runFrame(20);
 
-  expect(deltas).toEqual([0.02]);
+  expect(deltas).toEqual([0, 0.02]);
 });
 
 test('shortens a stall to a quarter of a second', () => {

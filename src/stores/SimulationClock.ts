@@ -6,7 +6,7 @@ const EARLY_TOLERANCE_MS = 3;
 /** A longer stall is shortened to this, so that the picture does not jump. */
 const MAXIMUM_DELTA_MS = 250;
 
-/** Reports elapsed real time at up to 60 Hz while it runs. Time spent stopped is never reported. */
+/** Reports elapsed real time at up to 60 Hz while it runs. Time spent stopped is never reported: the first frame reports 0. */
 export class SimulationClock {
   private requestId: number | undefined;
   private previousTimestampMs: number | undefined;
@@ -39,10 +39,8 @@ export class SimulationClock {
     const isOnSchedule = timestampMs - this.dueTimestampMs < FRAME_INTERVAL_MS;
     this.dueTimestampMs = (isOnSchedule ? this.dueTimestampMs : timestampMs) + FRAME_INTERVAL_MS;
 
-    const previousTimestampMs = this.previousTimestampMs;
+    const previousTimestampMs = this.previousTimestampMs ?? timestampMs;
     this.previousTimestampMs = timestampMs;
-    if (previousTimestampMs !== undefined) {
-      this.onFrame(Math.min(timestampMs - previousTimestampMs, MAXIMUM_DELTA_MS) / 1000);
-    }
+    this.onFrame(Math.min(timestampMs - previousTimestampMs, MAXIMUM_DELTA_MS) / 1000);
   };
 }

@@ -71,7 +71,7 @@ test('4× speed advances four simulated seconds for each real one', () => {
 test('a step advances the model and pauses', () => {
   store.stepForward();
 
-  expect([store.sampledState.elapsedSeconds, store.isPaused]).toEqual([0.05, true]);
+  expect([store.textStates.labels.elapsedSeconds, store.isPaused]).toEqual([0.05, true]);
 });
 
 test('text is sampled ten times a second', () => {
@@ -79,7 +79,7 @@ test('text is sampled ten times a second', () => {
 
   for (let frame = 0; frame < 60; frame++) {
     store.advanceFrame(1 / 60);
-    samples.add(store.sampledState.elapsedSeconds);
+    samples.add(store.textStates.getReadoutState(0).elapsedSeconds);
   }
 
   samples.delete(0);

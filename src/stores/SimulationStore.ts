@@ -8,13 +8,10 @@ import type {
 } from '../types/simulation';
 import { ParticleBudget } from './ParticleBudget';
 import { constrainValue, createDefaultState, createExampleState } from './simulationStates';
+import { TextSampler } from './TextSampler';
 
 const SPEEDS = [1, 4, 0.25];
 const STEP_SECONDS = 0.05;
-/** Just under 0.1 s, so that six frames at 60 Hz always complete an interval. */
-const SAMPLE_INTERVAL_SECONDS = 0.099;
-/** The longest that a due text sample waits for a frame without a slider change. */
-const MAXIMUM_SAMPLE_INTERVAL_SECONDS = 0.2;
 const MAXIMUM_UNDO_COUNT = 100;
 
 /** The running state of one open simulation, with its playback and undo history. */
@@ -24,9 +21,10 @@ export class SimulationStore implements SimulationController {
   parameters: ParameterValues;
   model: object;
   elapsedSeconds: number;
-  sampledState: SimulationState;
+  readonly textStates: TextSampler;
   isPaused = false;
   speed = 1;
+  frameCount = 0;
   loadCount = 0;
   /** Increments on every edit, undo included. */
   editCount = 0;
@@ -35,9 +33,8 @@ export class SimulationStore implements SimulationController {
   /** Two fingers can hold two controls at once. */
   private activeGestureCount = 0;
   private hasGestureUndoStep = false;
-  private secondsSinceSample = 0;
-  /** Slider changes that wait for the next frame, so that the frame renders the canvas once. */
-  private readonly pendingParameters = new Map<string, ParameterValue>();
+  /** A gesture's edits wait for the next frame, so that the frame renders the canvas once. */
+  private readonly pendingEdits: (() => void)[] = [];
   private readonly budget = new ParticleBudget();
 
   constructor(readonly definition: SimulationDefinition) {
@@ -47,14 +44,14 @@ export class SimulationStore implements SimulationController {
     this.parameters = state.parameters;
     this.model = state.model;
     this.elapsedSeconds = state.elapsedSeconds;
-    this.sampledState = state;
+    this.textStates = new TextSampler(state);
     makeObservable<this, 'undoStack' | 'activeGestureCount'>(this, {
       parameters: observableRef,
       model: observableRef,
       elapsedSeconds: observable,
-      sampledState: observableRef,
       isPaused: observable,
       speed: observable,
+      frameCount: observable,
       loadCount: observable,
       editCount: observable,
       undoStack: observableRef,
@@ -65,6 +62,7 @@ export class SimulationStore implements SimulationController {
       advanceFrame: actionBound,
       stepForward: actionBound,
       cycleSpeed: actionBound,
+      captureState: action,
       setPaused: action,
       setParameter: action,
       editModel: action,
@@ -89,36 +87,41 @@ export class SimulationStore implements SimulationController {
     return this.activeGestureCount > 0;
   }
 
+  /** A gesture's edits are applied by frames, also while the simulation is paused. */
+  get needsFrames(): boolean {
+    return !this.isPaused || this.isGestureActive;
+  }
+
   get particleBudget(): number {
     return this.budget.count;
   }
 
-  /** Returns the state to store or to restore later, without transient data. */
+  /** Applies any pending edits, and returns the state to store or to restore later, without transient data. */
   captureState(): SimulationState {
+    this.applyPendingEdits();
     return { ...this.getState(), model: this.definition.captureModel?.(this.model) ?? this.model };
   }
 
   advanceFrame(realDeltaSeconds: number): void {
     this.budget.recordFrame(realDeltaSeconds);
-    const sampleInterval =
-      this.pendingParameters.size > 0 ? MAXIMUM_SAMPLE_INTERVAL_SECONDS : SAMPLE_INTERVAL_SECONDS;
-    this.applyPendingParameters();
-    this.advanceModel(realDeltaSeconds * this.speed);
-    this.secondsSinceSample += realDeltaSeconds;
-    if (this.secondsSinceSample >= sampleInterval) {
-      this.sampleState();
+    this.applyPendingEdits();
+    if (!this.isPaused && realDeltaSeconds > 0) {
+      this.advanceModel(realDeltaSeconds * this.speed);
     }
+    this.frameCount++;
+    this.textStates.advanceFrame(this.getState(), realDeltaSeconds, this.isGestureActive);
   }
 
   stepForward(): void {
+    this.applyPendingEdits();
     this.advanceModel(STEP_SECONDS * this.speed);
     this.setPaused(true);
   }
 
   setPaused(isPaused: boolean): void {
-    this.applyPendingParameters();
+    this.applyPendingEdits();
     this.isPaused = isPaused;
-    this.sampleState();
+    this.textStates.updateAll(this.getState());
   }
 
   cycleSpeed(): void {
@@ -126,21 +129,15 @@ export class SimulationStore implements SimulationController {
   }
 
   setParameter(key: string, value: ParameterValue): void {
-    this.pendingParameters.set(key, value);
-    if (!this.isGestureActive || this.isPaused) {
-      this.applyPendingParameters();
-    }
+    this.scheduleEdit(() => this.applyParameter(key, value));
   }
 
   editModel(update: (model: object) => object): void {
-    const model = update(this.model);
-    if (model !== this.model) {
-      this.applyEdit({ ...this.getState(), model });
-    }
+    this.scheduleEdit(() => this.applyModelEdit(update));
   }
 
   updateModel(update: (model: object) => object): void {
-    this.setState({ ...this.getState(), model: update(this.model) });
+    this.scheduleEdit(() => this.setState({ ...this.getState(), model: update(this.model) }));
   }
 
   beginGesture(): void {
@@ -148,11 +145,11 @@ export class SimulationStore implements SimulationController {
   }
 
   endGesture(): void {
-    this.applyPendingParameters();
+    this.applyPendingEdits();
     this.activeGestureCount = Math.max(0, this.activeGestureCount - 1);
     if (!this.isGestureActive) {
       this.hasGestureUndoStep = false;
-      this.sampleState();
+      this.textStates.updateAll(this.getState());
     }
   }
 
@@ -174,6 +171,7 @@ export class SimulationStore implements SimulationController {
   }
 
   undo(): void {
+    this.applyPendingEdits();
     const state = this.undoStack.at(-1);
     if (state) {
       this.undoStack = this.undoStack.slice(0, -1);
@@ -190,14 +188,27 @@ export class SimulationStore implements SimulationController {
     this.model = model;
     this.elapsedSeconds = elapsedSeconds;
     // During a drag, text stays on the clock's 10 Hz sample so that the frame belongs to the canvas.
-    if (!this.isGestureActive || this.isPaused) {
-      this.sampleState();
+    if (!this.isGestureActive) {
+      this.textStates.updateAll(this.getState());
     }
   }
 
-  private applyPendingParameters(): void {
-    this.pendingParameters.forEach((value, key) => this.applyParameter(key, value));
-    this.pendingParameters.clear();
+  private scheduleEdit(edit: () => void): void {
+    this.pendingEdits.push(edit);
+    if (!this.isGestureActive) {
+      this.applyPendingEdits();
+    }
+  }
+
+  private applyPendingEdits(): void {
+    this.pendingEdits.splice(0).forEach((edit) => edit());
+  }
+
+  private applyModelEdit(update: (model: object) => object): void {
+    const model = update(this.model);
+    if (model !== this.model) {
+      this.applyEdit({ ...this.getState(), model });
+    }
   }
 
   private applyParameter(key: string, requestedValue: ParameterValue): void {
@@ -222,7 +233,6 @@ export class SimulationStore implements SimulationController {
 
   /** A replaced state also ends any gesture, whose control may have been unmounted with the old state. */
   private replaceState(state: SimulationState): void {
-    this.pendingParameters.clear();
     this.activeGestureCount = 0;
     this.hasGestureUndoStep = false;
     this.loadCount++;
@@ -231,16 +241,12 @@ export class SimulationStore implements SimulationController {
   }
 
   private pushUndoStep(): void {
-    this.undoStack = [...this.undoStack, this.captureState()].slice(-MAXIMUM_UNDO_COUNT);
+    const state = this.captureState();
+    this.undoStack = [...this.undoStack, state].slice(-MAXIMUM_UNDO_COUNT);
   }
 
   private advanceModel(deltaSeconds: number): void {
     this.model = this.definition.advanceState(this.model, this.parameters, deltaSeconds);
     this.elapsedSeconds += deltaSeconds;
-  }
-
-  private sampleState(): void {
-    this.sampledState = this.getState();
-    this.secondsSinceSample = 0;
   }
 }

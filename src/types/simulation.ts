@@ -16,6 +16,18 @@ export interface SimulationState<Parameters = ParameterValues, Model = object> {
   readonly elapsedSeconds: number;
 }
 
+/** The state as of the last edit or 10 Hz sample. Text reads these, so that it does not render every frame. */
+export interface TextStates<Parameters = ParameterValues, Model = object> {
+  /** For text on the canvas and on graphs. */
+  readonly labels: SimulationState<Parameters, Model>;
+  readonly formula: SimulationState<Parameters, Model>;
+  /** For text that only a screen reader speaks. */
+  readonly speech: SimulationState<Parameters, Model>;
+  getReadoutState(tileIndex: number): SimulationState<Parameters, Model>;
+}
+
+export type TextKind = 'labels' | 'formula' | 'speech';
+
 /** The part of the simulation store that a simulation's components use. Every property is observable. */
 export interface SimulationController<Parameters = ParameterValues, Model = object> extends SimulationState<
   Parameters,
@@ -23,8 +35,7 @@ export interface SimulationController<Parameters = ParameterValues, Model = obje
 > {
   readonly type: SimulationType;
   readonly parameterDefinitions: ParameterDefinitions<Parameters>;
-  /** The state as of the last edit or 10 Hz sample. Text reads this, so that it does not render every frame. */
-  readonly sampledState: SimulationState<Parameters, Model>;
+  readonly textStates: TextStates<Parameters, Model>;
   readonly isPaused: boolean;
   /** Simulated seconds per real second. */
   readonly speed: number;
@@ -32,6 +43,8 @@ export interface SimulationController<Parameters = ParameterValues, Model = obje
   readonly isGestureActive: boolean;
   /** Number of particles that the device can draw at full frame rate. */
   readonly particleBudget: number;
+  /** Increments on every frame of the clock, which also runs during a gesture on a paused simulation. */
+  readonly frameCount: number;
   /** Increments when reset, undo, a preset or an example replaces the whole state. */
   readonly loadCount: number;
 
@@ -40,7 +53,7 @@ export interface SimulationController<Parameters = ParameterValues, Model = obje
   editModel(update: (model: Model) => Model): void;
   /** Applies a change that is neither undoable nor saved, such as a selection. */
   updateModel(update: (model: Model) => Model): void;
-  /** Groups the edits until `endGesture` into one undo step. */
+  /** Groups the edits until `endGesture` into one undo step. Each takes effect in the next frame. */
   beginGesture(): void;
   endGesture(): void;
   setPaused(isPaused: boolean): void;

@@ -96,6 +96,7 @@ test('a drag to the right moves the magnet and its field with the finger', async
 
   await sendTouch('responderGrant', 80, 5000);
   await sendTouch('responderMove', 140, 5080);
+  await advanceFrame();
 
   expect(getOffsets()).toEqual(expectedOffsets);
 });

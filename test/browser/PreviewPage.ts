@@ -91,7 +91,7 @@ export class PreviewPage {
     await this.sendTouch('touchEnd');
   }
 
-  /** Drags in a straight line, with one touch event for each frame. */
+  /** Drags in a straight line, with `stepCount` moves, each of which waits until the page has handled the one before. */
   async drag(
     testId: string,
     startFraction: Point,

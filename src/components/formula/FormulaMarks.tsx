@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path, Text } from 'react-native-svg';
 import { usePalette } from '../../theme/theme';
 import type { ColorName } from '../../types/palette';
-import type { Box } from './boxes';
+import { type Box, listMarks } from './boxes';
 
 /** Draws a laid-out formula in font units, with one path for each color. */
-export function FormulaMarks({ box }: { readonly box: Box }): ReactElement {
+export const FormulaMarks = memo(function FormulaMarks({ box }: { readonly box: Box }): ReactElement {
   const palette = usePalette();
   const pathsByColor = new Map<ColorName, string>();
   const texts: ReactElement[] = [];
-  for (const mark of box.marks) {
-    const [x, y] = [Math.round(mark.x), Math.round(mark.y)];
+  for (const mark of listMarks(box)) {
+    const x = Math.round(mark.x);
+    const y = Math.round(mark.y);
     if ('outline' in mark) {
       pathsByColor.set(mark.color, `${pathsByColor.get(mark.color) ?? ''}M${x} ${y}${mark.outline}`);
     } else {
@@ -31,4 +32,4 @@ export function FormulaMarks({ box }: { readonly box: Box }): ReactElement {
       {texts}
     </>
   );
-}
+});

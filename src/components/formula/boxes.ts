@@ -1,7 +1,8 @@
+import type { Point } from '../../types/geometry';
 import type { ColorName } from '../../types/palette';
 
-/** A filled outline, or a run of text that the formula font lacks, at an origin on its baseline. */
-type Mark = { readonly x: number; readonly y: number; readonly color: ColorName } & (
+/** A filled outline, or a run of text that the formula font lacks, with its origin on the baseline. */
+type Mark = { readonly color: ColorName } & (
   { readonly outline: string } | { readonly text: string; readonly fontSize: number }
 );
 
@@ -10,7 +11,8 @@ export interface Box {
   readonly width: number;
   readonly ascent: number;
   readonly descent: number;
-  readonly marks: readonly Mark[];
+  readonly mark?: Mark;
+  readonly children?: readonly PositionedBox[];
 }
 
 interface PositionedBox {
@@ -20,28 +22,37 @@ interface PositionedBox {
 }
 
 export function createSpace(width: number): Box {
-  return { width, ascent: 0, descent: 0, marks: [] };
+  return { width, ascent: 0, descent: 0 };
 }
 
 /** Returns a filled rectangle that stands on the baseline. */
 export function createRule(width: number, height: number, color: ColorName): Box {
   const [roundedWidth, roundedHeight] = [Math.round(width), Math.round(height)];
   const outline = `h${roundedWidth}v${-roundedHeight}h${-roundedWidth}z`;
-  return { width, ascent: height, descent: 0, marks: [{ x: 0, y: 0, color, outline }] };
+  return { width, ascent: height, descent: 0, mark: { color, outline } };
 }
 
 export function combineBoxes(children: readonly PositionedBox[]): Box {
-  const marks: Mark[] = [];
   let [width, ascent, descent] = [0, 0, 0];
   for (const { box, x, y } of children) {
     width = Math.max(width, x + box.width);
     ascent = Math.max(ascent, box.ascent - y);
     descent = Math.max(descent, box.descent + y);
-    for (const mark of box.marks) {
-      marks.push({ ...mark, x: mark.x + x, y: mark.y + y });
-    }
   }
-  return { width, ascent, descent, marks };
+  return { width, ascent, descent, children };
+}
+
+/** Returns every mark in `root`, with its origin relative to that of `root`. */
+export function listMarks(root: Box): (Mark & Point)[] {
+  const marks: (Mark & Point)[] = [];
+  function collectMarks({ mark, children }: Box, x: number, y: number): void {
+    if (mark) {
+      marks.push({ x, y, ...mark });
+    }
+    children?.forEach((child) => collectMarks(child.box, x + child.x, y + child.y));
+  }
+  collectMarks(root, 0, 0);
+  return marks;
 }
 
 export function joinHorizontally(boxes: readonly Box[]): Box {

@@ -1,11 +1,12 @@
 import { createLocalization } from '../../i18n/createLocalization';
 import { tex, typesetValue } from './formulaSource';
+import { listMarks } from './boxes';
 import { fitFormula, layOutLine } from './layOutFormula';
 import { parseFormula } from './parseFormula';
 import { speakFormula } from './speakFormula';
 
 function layOutMarks(source) {
-  return layOutLine(parseFormula(source), 'onSurface').marks;
+  return listMarks(layOutLine(parseFormula(source), 'onSurface'));
 }
 
 describe('layout', () => {

@@ -52,12 +52,12 @@ function layOutCharacter(
   const glyph = findGlyph(character, glyphStyle, scale, scaleY);
   if (glyph) {
     const { width, italicCorrection, ascent, descent, outline } = glyph;
-    return { width: width + italicCorrection, ascent, descent, marks: [{ x: 0, y: 0, color, outline }] };
+    return { width: width + italicCorrection, ascent, descent, mark: { color, outline } };
   }
   // Japanese is drawn in the system font, whose full-width characters are one em wide.
   const fontSize = 0.88 * UNITS_PER_EM * scale;
-  const marks = [{ x: 0, y: 0, color, text: character, fontSize }];
-  return { width: fontSize, ascent: 0.88 * fontSize, descent: 0.12 * fontSize, marks };
+  const mark = { color, text: character, fontSize };
+  return { width: fontSize, ascent: 0.88 * fontSize, descent: 0.12 * fontSize, mark };
 }
 
 function layOutText(text: string, style: LayoutStyle): Box {

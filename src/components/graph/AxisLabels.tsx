@@ -1,9 +1,8 @@
-import { compareStructural } from 'mobx';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 import { usePalette } from '../../theme/theme';
-import type { Size } from '../../types/geometry';
+import type { Point, Size } from '../../types/geometry';
 import { estimateTextWidth } from '../estimateTextWidth';
 import type { AxisTick } from './axes';
 import { type Plot, projectX, projectY } from './plot';
@@ -28,43 +27,55 @@ function selectFittingTicks(plot: Plot): AxisTick[] {
   });
 }
 
+interface TickLabelProps extends Point {
+  readonly text: string;
+  readonly anchor: 'middle' | 'end';
+  readonly fontSize: number;
+}
+
+/** A change of one axis renders only the labels that differ. */
+const TickLabel = memo(function TickLabel({ x, y, text, anchor, fontSize }: TickLabelProps): ReactElement {
+  return (
+    <Text x={x} y={y} textAnchor={anchor} fontSize={fontSize} fill={usePalette().onSurfaceVariant}>
+      {text}
+    </Text>
+  );
+});
+
 interface AxisLabelsProps {
   readonly plots: readonly Plot[];
   readonly size: Size;
 }
 
 /** The tick labels of every pane's vertical axis, and of the shared horizontal axis. */
-export const AxisLabels = memo(function AxisLabels({ plots, size }: AxisLabelsProps): ReactElement {
+export function AxisLabels({ plots, size }: AxisLabelsProps): ReactElement {
   const lastPlot = plots[plots.length - 1];
   const { bounds, fontSize } = lastPlot;
-  const textProps = { fontSize, fill: usePalette().onSurfaceVariant };
   const baselineY = bounds.y + bounds.height + LABEL_GAP + fontSize;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       {plots.map((plot) =>
         plot.yAxis.ticks.map(({ value, label }, index) => (
-          <Text
+          <TickLabel
             key={index}
             x={bounds.x - LABEL_GAP}
             y={projectY(plot, value) + 0.35 * fontSize}
-            textAnchor="end"
-            {...textProps}
-          >
-            {label}
-          </Text>
+            text={label}
+            anchor="end"
+            fontSize={fontSize}
+          />
         )),
       )}
       {selectFittingTicks(lastPlot).map(({ value, label }, index) => (
-        <Text
+        <TickLabel
           key={index}
           x={projectX(lastPlot, value)}
           y={baselineY}
-          textAnchor={isAtRightEdge(lastPlot, value) ? 'end' : 'middle'}
-          {...textProps}
-        >
-          {label}
-        </Text>
+          text={label}
+          anchor={isAtRightEdge(lastPlot, value) ? 'end' : 'middle'}
+          fontSize={fontSize}
+        />
       ))}
     </Svg>
   );
-}, compareStructural);
+}

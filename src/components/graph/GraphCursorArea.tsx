@@ -1,23 +1,31 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { clamp } from '../../physics/scalars';
 import { TOUCH_SLOP } from '../../theme/metrics';
-import { type Plot, unprojectX } from './plot';
 
-interface GraphCursorAreaProps {
-  readonly plot: Plot;
-  readonly onCursorChange: (x: number | undefined) => void;
+export interface GraphCursorAreaProps {
+  /** The horizontal extent of the panes, in points. */
+  readonly left: number;
+  readonly width: number;
+  /** Keep its identity stable: a new function reconfigures the native gesture handler. */
+  readonly onCursorChange: (axisFraction: number | undefined) => void;
 }
 
-/** Reports the data x under a finger that touches the graph or drags along it, and undefined on release. */
-export function GraphCursorArea({ plot, onCursorChange }: GraphCursorAreaProps): ReactElement {
+/** Reports where along the horizontal axis, from 0 to 1, a finger touches or drags, and undefined on release. */
+export const GraphCursorArea = memo(function GraphCursorArea({
+  left,
+  width,
+  onCursorChange,
+}: GraphCursorAreaProps): ReactElement {
+  const moveCursor = ({ x }: { readonly x: number }): void => onCursorChange(clamp((x - left) / width, 0, 1));
   const gesture = usePanGesture({
     testID: 'graph-cursor',
     activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
     failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
-    onBegin: ({ x }) => onCursorChange(unprojectX(plot, x)),
-    onActivate: ({ x }) => onCursorChange(unprojectX(plot, x)),
-    onUpdate: ({ x }) => onCursorChange(unprojectX(plot, x)),
+    onBegin: moveCursor,
+    onActivate: moveCursor,
+    onUpdate: moveCursor,
     onFinalize: () => onCursorChange(undefined),
   });
   return (
@@ -25,4 +33,4 @@ export function GraphCursorArea({ plot, onCursorChange }: GraphCursorAreaProps):
       <View testID="graph-cursor-area" style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
-}
+});

@@ -1,6 +1,8 @@
+import { untracked } from 'mobx';
 import { useState } from 'react';
 import { chooseUnitPrefix, formatNumber, getDecimalExponent } from '../../i18n/formatQuantity';
 import { createIndices, interpolateLinearly, removeRoundingError } from '../../physics/scalars';
+import { selectValue } from '../../stores/selectValue';
 
 const ROUND_MANTISSAS = [1, 2, 5, 10];
 const SHRINK_FRACTION = 0.1;
@@ -33,10 +35,13 @@ export function holdAxisLimit(limit: number, peak: number): number {
   return fits || peak === 0 ? limit : roundUpAxisLimit(peak);
 }
 
-/** Returns a round axis limit for data whose largest magnitude is `peak`, held across renders. */
-export function useAxisLimit(peak: number): number {
-  const [previousLimit, setPreviousLimit] = useState(() => roundUpAxisLimit(peak));
-  const limit = holdAxisLimit(previousLimit, peak);
+/**
+ * Returns a round axis limit for data whose largest magnitude is `getPeak()`, held across renders. The calling
+ * `observer` renders only when the limit changes.
+ */
+export function useAxisLimit(getPeak: () => number, holdLimit: typeof holdAxisLimit = holdAxisLimit): number {
+  const [previousLimit, setPreviousLimit] = useState(() => untracked(() => roundUpAxisLimit(getPeak())));
+  const limit = selectValue(() => holdLimit(previousLimit, getPeak()));
   if (limit !== previousLimit) {
     setPreviousLimit(limit);
   }

@@ -17,8 +17,28 @@ interface GraphTraceProps extends OverlayProps {
   readonly isFilled?: boolean;
 }
 
+/** The stroke of a trace, for a caller that already has its path. */
+export function TraceLine({
+  path,
+  color,
+}: {
+  readonly path: string;
+  readonly color: ColorName;
+}): ReactElement {
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={usePalette()[color]}
+      strokeWidth={2.25}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
 export function GraphTrace({ plot, color, points, isFilled }: GraphTraceProps): ReactElement | null {
-  const stroke = usePalette()[color];
+  const palette = usePalette();
   if (points.length === 0) {
     return null;
   }
@@ -28,18 +48,11 @@ export function GraphTrace({ plot, color, points, isFilled }: GraphTraceProps): 
       {isFilled && (
         <Path
           d={`${path}V${projectY(plot, 0)}H${projectX(plot, points[0].x)}Z`}
-          fill={stroke}
+          fill={palette[color]}
           fillOpacity={0.14}
         />
       )}
-      <Path
-        d={path}
-        fill="none"
-        stroke={stroke}
-        strokeWidth={2.25}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <TraceLine path={path} color={color} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { clamp, createIndices, interpolateLinearly } from '../../physics/scalars';
 import type { Point, Rectangle } from '../../types/geometry';
 import type { Axis } from './axes';
 
@@ -10,28 +9,35 @@ export interface Plot {
   readonly fontSize: number;
 }
 
-function getAxisFraction({ minimum, maximum }: Axis, value: number): number {
-  // This runs for every point of every trace, where a call of the imported `clamp` is measurable.
-  const fraction = (value - minimum) / (maximum - minimum);
-  return fraction < 0 ? 0 : fraction > 1 ? 1 : fraction;
+type Projection = (value: number) => number;
+
+const { round } = Math;
+
+/** Maps an axis onto the screen interval from `start` to `start + length`, limited to it and rounded to a tenth. */
+function createProjection({ minimum, maximum }: Axis, start: number, length: number): Projection {
+  // This runs for every point of every trace, where each further call is measurable.
+  return (value) => {
+    const fraction = value <= minimum ? 0 : value >= maximum ? 1 : (value - minimum) / (maximum - minimum);
+    return round(10 * (start + length * fraction)) / 10;
+  };
 }
 
-function roundToTenth(coordinate: number): number {
-  return Math.round(coordinate * 10) / 10;
+function createXProjection({ bounds, xAxis }: Plot): Projection {
+  return createProjection(xAxis, bounds.x, bounds.width);
+}
+
+function createYProjection({ bounds, yAxis }: Plot): Projection {
+  return createProjection(yAxis, bounds.y + bounds.height, -bounds.height);
 }
 
 /** Returns the screen coordinate of a data value, limited to the pane. */
-export function projectX({ bounds, xAxis }: Plot, value: number): number {
-  return roundToTenth(bounds.x + bounds.width * getAxisFraction(xAxis, value));
+export function projectX(plot: Plot, value: number): number {
+  return createXProjection(plot)(value);
 }
 
 /** Returns the screen coordinate of a data value, limited to the pane. */
-export function projectY({ bounds, yAxis }: Plot, value: number): number {
-  return roundToTenth(bounds.y + bounds.height * (1 - getAxisFraction(yAxis, value)));
-}
-
-export function unprojectX({ bounds, xAxis }: Plot, screenX: number): number {
-  return interpolateLinearly(xAxis.minimum, xAxis.maximum, clamp((screenX - bounds.x) / bounds.width, 0, 1));
+export function projectY(plot: Plot, value: number): number {
+  return createYProjection(plot)(value);
 }
 
 /** Returns `intervalCount + 1` evenly spaced data points of a function. */
@@ -41,16 +47,16 @@ export function sampleFunction(
   endX: number,
   intervalCount: number,
 ): Point[] {
-  return createIndices(intervalCount + 1).map((index) => {
-    const x = interpolateLinearly(startX, endX, index / intervalCount);
-    return { x, y: computeY(x) };
-  });
+  const points: Point[] = [];
+  for (let index = 0; index <= intervalCount; index++) {
+    const x = startX + ((endX - startX) * index) / intervalCount;
+    points.push({ x, y: computeY(x) });
+  }
+  return points;
 }
 
 export function createTracePath(plot: Plot, points: readonly Point[]): string {
-  let path = '';
-  for (const { x, y } of points) {
-    path += `${path === '' ? 'M' : 'L'}${projectX(plot, x)} ${projectY(plot, y)}`;
-  }
-  return path;
+  const [getScreenX, getScreenY] = [createXProjection(plot), createYProjection(plot)];
+  const vertices = points.map(({ x, y }) => `${getScreenX(x)} ${getScreenY(y)}`);
+  return vertices.length === 0 ? '' : `M${vertices.join('L')}`;
 }

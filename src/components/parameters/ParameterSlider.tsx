@@ -39,7 +39,7 @@ const ValueButton = observer(function ValueButton({
   const translate = useTranslate();
   const palette = usePalette();
   const [isDialogOpen, setDialogOpen] = useState(false);
-  const value = selectValue(() => store.sampledState.parameters[name] as number);
+  const value = selectValue(() => store.textStates.speech.parameters[name] as number);
   return (
     <>
       <Touchable

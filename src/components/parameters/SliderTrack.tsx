@@ -72,7 +72,7 @@ export const SliderTrack = observer(function SliderTrack({
   parameter,
 }: SliderTrackProps): ReactElement {
   const stops = useMemo(() => createSliderStops(parameter), [parameter]);
-  const value = selectValue(() => store.sampledState.parameters[name] as number);
+  const value = selectValue(() => store.textStates.speech.parameters[name] as number);
   return (
     <Adjustable
       label={label}

@@ -115,7 +115,7 @@ describe('the color scale', () => {
 test('the cached field of the stationary sources gives the same picture', () => {
   const sources = createChargeLayout(1, 4, 'alternating');
   const renderer = new FieldRenderer(COULOMB_LAW, CANVAS_BOUNDS, 'coarse', sources.slice(0, -1));
-  renderer.renderFrame([{ ...CENTER, chargeSign: 1 }]);
+  renderer.startScene([{ ...CENTER, chargeSign: 1 }]);
 
-  expect(renderer.renderFrame(sources.slice(-1))).toEqual(renderScene(COULOMB_LAW, sources, 'coarse'));
+  expect(renderer.startScene(sources.slice(-1))).toEqual(renderScene(COULOMB_LAW, sources, 'coarse'));
 });

@@ -1,8 +1,8 @@
 import { traceContours } from '../../physics/field/contours';
 import type { FieldLaw } from '../../physics/field/fieldLaw';
 import { createGrid, type Grid, mapGrid } from '../../physics/field/grid';
-import type { FieldLine, StepLimits } from '../../physics/field/traceFieldLine';
-import { traceFieldLines } from '../../physics/field/traceFieldLines';
+import type { FieldLine, TraceSetup } from '../../physics/field/traceFieldLine';
+import { type OutgoingLines, traceFieldLines, traceOutgoingLines } from '../../physics/field/traceFieldLines';
 import type { Point, Rectangle } from '../../types/geometry';
 import { createArrowheadsPath, createContourPath, createLinePath, PATH_SCALE } from './fieldPaths';
 
@@ -14,8 +14,6 @@ const QUALITIES = {
 };
 /** In radians. Few sources make long lines, along which errors add up, and make short steps cheap. */
 const [BASE_TURN_ANGLE, TURN_ANGLE_PER_SOURCE] = [0.035, 0.011];
-/** During a drag, a scene with more sources than this is traced in one frame and finished in the next. */
-const MAXIMUM_SINGLE_FRAME_SOURCE_COUNT = 4;
 /** Added to the squared strength, relative to the weakest band, so that a zero field has a finite logarithm. */
 const RELATIVE_STRENGTH_FLOOR = 1e-3;
 
@@ -30,8 +28,11 @@ export interface FieldScene<Source> {
   readonly bandPaths: readonly string[];
 }
 
-interface TracedScene<Source> extends Pick<FieldScene<Source>, 'sources' | 'lines'> {
+/** The first half of the work on a scene. */
+interface StartedScene<Source extends Point> {
+  readonly setup: TraceSetup<Source>;
   readonly movingSources: readonly Source[];
+  readonly outgoingLines: OutgoingLines<Source>;
 }
 
 const { log } = Math;
@@ -40,7 +41,7 @@ const { log } = Math;
 export class FieldRenderer<Source extends Point> {
   private readonly grid: Grid;
   private stationaryField: readonly Point[] | undefined;
-  private pendingScene: TracedScene<Source> | undefined;
+  private pendingScene: StartedScene<Source> | undefined;
 
   /** `stationarySources` are part of every scene, and their field on the grid is computed only once. */
   constructor(
@@ -56,33 +57,38 @@ export class FieldRenderer<Source extends Point> {
     return this.finishScene(this.traceScene(movingSources));
   }
 
-  /** Does one frame's work. Returns undefined if the scene needs a second call, which ignores its argument. */
-  renderFrame(movingSources: readonly Source[]): FieldScene<Source> | undefined {
-    const { pendingScene } = this;
-    if (pendingScene) {
-      this.pendingScene = undefined;
-      return this.finishScene(pendingScene);
-    }
-    if (this.stationarySources.length + movingSources.length > MAXIMUM_SINGLE_FRAME_SOURCE_COUNT) {
-      this.pendingScene = this.traceScene(movingSources);
-      return undefined;
-    }
-    return this.renderScene(movingSources);
+  get isSceneUnfinished(): boolean {
+    return this.pendingScene !== undefined;
   }
 
-  private traceScene(movingSources: readonly Source[]): TracedScene<Source> {
+  /** Does one frame's work. Returns undefined if the scene needs a call of `continueScene` in the next frame. */
+  startScene(movingSources: readonly Source[]): FieldScene<Source> | undefined {
+    this.pendingScene = this.traceScene(movingSources);
+    return this.pendingScene.setup.sources.length > this.law.singleFrameSourceCount
+      ? undefined
+      : this.continueScene();
+  }
+
+  continueScene(): FieldScene<Source> | undefined {
+    const { pendingScene } = this;
+    this.pendingScene = undefined;
+    return pendingScene && this.finishScene(pendingScene);
+  }
+
+  private traceScene(movingSources: readonly Source[]): StartedScene<Source> {
     const { law, bounds } = this;
     const { turnAngleFactor, distanceFraction } = QUALITIES[this.quality];
     const sources = [...this.stationarySources, ...movingSources];
     const turnAngle = turnAngleFactor * (BASE_TURN_ANGLE + TURN_ANGLE_PER_SOURCE * sources.length);
-    const stepLimits: StepLimits = { turnAngle, distanceFraction };
-    return { sources, movingSources, lines: traceFieldLines({ law, sources, bounds, stepLimits }) };
+    const setup = { law, sources, bounds, stepLimits: { turnAngle, distanceFraction } };
+    return { setup, movingSources, outgoingLines: traceOutgoingLines(setup) };
   }
 
-  private finishScene({ sources, movingSources, lines }: TracedScene<Source>): FieldScene<Source> {
+  private finishScene({ setup, movingSources, outgoingLines }: StartedScene<Source>): FieldScene<Source> {
+    const lines = traceFieldLines(setup, outgoingLines);
     const bands = traceContours(this.grid, this.sampleBandLevels(movingSources), BAND_COUNT, PATH_SCALE);
     return {
-      sources,
+      sources: setup.sources,
       grid: this.grid,
       lines,
       linePath: lines.map(createLinePath).join(''),

@@ -1,7 +1,6 @@
 import { action, compareShallow, makeObservable, observableRef } from 'mobx';
 import type { PlacedSource } from '../../physics/field/arrangement';
 import type { Point, Rectangle } from '../../types/geometry';
-import type { FrameScheduler } from '../../types/services';
 import { FieldRenderer, type FieldScene } from './FieldRenderer';
 import type { FieldKind } from './types';
 
@@ -10,86 +9,53 @@ interface DragRendering<Source, CanvasSource extends Point> {
   readonly renderer: FieldRenderer<CanvasSource>;
 }
 
-/**
- * Keeps the picture of the field up to date. An edit is rendered at once at final quality. A drag is rendered
- * at coarse quality, once a display frame however many touch events arrive, and also while the clock is paused.
- */
+/** Holds the picture of the field: at coarse quality during a drag, and otherwise at final quality. */
 export class FieldSceneStore<Source extends PlacedSource, CanvasSource extends Point> {
   scene: FieldScene<CanvasSource>;
   private drag: DragRendering<Source, CanvasSource> | undefined;
-  private requestId: number | undefined;
-  /** True when `sources` changed after the renderer last started a scene. */
-  private isOutdated = false;
-  private isSceneUnfinished = false;
 
+  /** `sources` are always those of the scene that was started last. */
   constructor(
     private readonly kind: FieldKind<Source, CanvasSource>,
     private readonly bounds: Rectangle,
-    private readonly scheduler: FrameScheduler,
     private sources: readonly Source[],
   ) {
-    this.scene = this.renderFinalScene();
-    makeObservable<this, 'renderDragFrame'>(this, {
-      scene: observableRef,
-      update: action,
-      renderDragFrame: action,
-    });
+    this.scene = this.createFinalScene();
+    makeObservable(this, { scene: observableRef, renderFinalScene: action, renderDragFrame: action });
   }
 
-  update(sources: readonly Source[], isDragging: boolean): void {
-    const previousSources = this.sources;
-    this.sources = sources;
-    if (isDragging && sources !== previousSources) {
-      this.prepareDrag(sources.filter((source) => previousSources.includes(source)));
-      this.isOutdated = true;
-      this.requestDragFrame();
-    } else if (!isDragging && (sources !== previousSources || this.drag)) {
-      this.cancelDragFrame();
+  renderFinalScene(sources: readonly Source[]): void {
+    if (sources !== this.sources || this.drag) {
+      this.sources = sources;
       this.drag = undefined;
-      this.scene = this.renderFinalScene();
+      this.scene = this.createFinalScene();
     }
   }
 
-  cancelDragFrame(): void {
-    if (this.requestId !== undefined) {
-      this.scheduler.cancelFrame(this.requestId);
+  /** Does one frame's work: continues an unfinished scene, or else starts one if `sources` changed. */
+  renderDragFrame(sources: readonly Source[]): void {
+    if (this.drag?.renderer.isSceneUnfinished) {
+      this.scene = this.drag.renderer.continueScene() ?? this.scene;
+    } else if (sources !== this.sources) {
+      const { stationarySources, renderer } = this.prepareDrag(sources);
+      const movingSources = sources.filter((source) => !stationarySources.includes(source));
+      this.sources = sources;
+      this.scene = renderer.startScene(movingSources.map(this.kind.projectSource)) ?? this.scene;
     }
-    this.requestId = undefined;
   }
 
-  private renderFinalScene(): FieldScene<CanvasSource> {
+  private createFinalScene(): FieldScene<CanvasSource> {
     const { law, projectSource } = this.kind;
     return new FieldRenderer(law, this.bounds, 'final').renderScene(this.sources.map(projectSource));
   }
 
-  private prepareDrag(stationarySources: readonly Source[]): void {
-    if (!compareShallow(stationarySources, this.drag?.stationarySources)) {
+  private prepareDrag(sources: readonly Source[]): DragRendering<Source, CanvasSource> {
+    const stationarySources = sources.filter((source) => this.sources.includes(source));
+    if (!this.drag || !compareShallow(stationarySources, this.drag.stationarySources)) {
       const { law, projectSource } = this.kind;
       const renderer = new FieldRenderer(law, this.bounds, 'coarse', stationarySources.map(projectSource));
       this.drag = { stationarySources, renderer };
-      this.isSceneUnfinished = false;
     }
-  }
-
-  private requestDragFrame(): void {
-    this.requestId ??= this.scheduler.requestFrame(() => {
-      this.requestId = undefined;
-      if (this.drag) {
-        this.renderDragFrame(this.drag);
-      }
-    });
-  }
-
-  private renderDragFrame({ stationarySources, renderer }: DragRendering<Source, CanvasSource>): void {
-    if (!this.isSceneUnfinished) {
-      this.isOutdated = false;
-    }
-    const movingSources = this.sources.filter((source) => !stationarySources.includes(source));
-    const scene = renderer.renderFrame(movingSources.map(this.kind.projectSource));
-    this.isSceneUnfinished = scene === undefined;
-    this.scene = scene ?? this.scene;
-    if (this.isSceneUnfinished || this.isOutdated) {
-      this.requestDragFrame();
-    }
+    return this.drag;
   }
 }

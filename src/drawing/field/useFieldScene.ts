@@ -1,7 +1,6 @@
-import { autorun, untracked } from 'mobx';
+import { autorun, reaction, untracked } from 'mobx';
 import { useEffect, useMemo } from 'react';
 import type { PlacedSource } from '../../physics/field/arrangement';
-import { useAppStores } from '../../stores/AppStores';
 import type { Point } from '../../types/geometry';
 import { useViewport } from '../viewport';
 import { FieldSceneStore } from './FieldSceneStore';
@@ -12,24 +11,23 @@ export function useFieldScene<Source extends PlacedSource, CanvasSource extends 
   store: FieldController<Source>,
   kind: FieldKind<Source, CanvasSource>,
 ): FieldSceneStore<Source, CanvasSource> {
-  const { frameScheduler } = useAppStores().services;
   const { visibleBounds } = useViewport();
   const sceneStore = useMemo(
-    () =>
-      new FieldSceneStore(
-        kind,
-        visibleBounds,
-        frameScheduler,
-        untracked(() => store.model.sources),
-      ),
-    [kind, visibleBounds, frameScheduler, store],
+    () => untracked(() => new FieldSceneStore(kind, visibleBounds, store.model.sources)),
+    [kind, visibleBounds, store],
   );
-  useEffect(() => {
-    const dispose = autorun(() => sceneStore.update(store.model.sources, store.isGestureActive));
-    return () => {
-      dispose();
-      sceneStore.cancelDragFrame();
-    };
-  }, [sceneStore, store]);
+  useEffect(
+    () => autorun(() => store.isGestureActive || sceneStore.renderFinalScene(store.model.sources)),
+    [sceneStore, store],
+  );
+  // Rendering in the clock's frame puts the field, the dragged source and the particles in one React commit.
+  useEffect(
+    () =>
+      reaction(
+        () => store.frameCount,
+        () => store.isGestureActive && sceneStore.renderDragFrame(store.model.sources),
+      ),
+    [sceneStore, store],
+  );
   return sceneStore;
 }

@@ -4,7 +4,7 @@ import { FULL_TURN } from '../../physics/constants';
 import { createIndices } from '../../physics/scalars';
 import { useTheme } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
-import { createPolylinePath } from '../paths';
+import { createRelativePolylinePath, formatPoint } from '../paths';
 
 const SAMPLES_PER_HALF_LOOP = 12;
 
@@ -33,6 +33,17 @@ export function getCoilPoint(coil: CoilGeometry, loopPosition: number): Point {
     : { x: coil.x + radialOffset, y: coil.y + axialOffset };
 }
 
+/** Returns one half of every loop. The halves differ only by a translation, so the shape is computed once. */
+function createHalfLoopsPath(coil: CoilGeometry, startPosition: number): string {
+  const points = createIndices(SAMPLES_PER_HALF_LOOP + 1).map((index) =>
+    getCoilPoint(coil, startPosition + index / (2 * SAMPLES_PER_HALF_LOOP)),
+  );
+  const shape = createRelativePolylinePath(points);
+  return createIndices(coil.loopCount)
+    .map((loopIndex) => `M${formatPoint(getCoilPoint(coil, startPosition + loopIndex))}${shape}`)
+    .join('');
+}
+
 interface CoilProps extends CoilGeometry {
   /** Draw `far`, then whatever passes through the coil, then `near`. */
   readonly half: 'far' | 'near';
@@ -41,16 +52,7 @@ interface CoilProps extends CoilGeometry {
 
 export const Coil = memo(function Coil({ half, wireWidth, ...coil }: CoilProps): ReactElement {
   const { palette, isDark } = useTheme();
-  const path = createIndices(coil.loopCount)
-    .map((loopIndex) => {
-      const start = loopIndex + (half === 'near' ? 0 : 0.5);
-      return createPolylinePath(
-        createIndices(SAMPLES_PER_HALF_LOOP + 1).map((index) =>
-          getCoilPoint(coil, start + index / (2 * SAMPLES_PER_HALF_LOOP)),
-        ),
-      );
-    })
-    .join('');
+  const path = createHalfLoopsPath(coil, half === 'near' ? 0 : 0.5);
   const strokeProps = { d: path, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   const shadeColor = isDark ? '#7A4E31' : '#8F4E22';
   if (half === 'far') {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/theme';
 import type { ColorName } from '../../types/palette';
@@ -11,7 +11,12 @@ interface WireProps {
   readonly width?: number;
 }
 
-export function Wire({ route, color = 'wire', opacity = 1, width = 3.5 }: WireProps): ReactElement {
+export const Wire = memo(function Wire({
+  route,
+  color = 'wire',
+  opacity = 1,
+  width = 3.5,
+}: WireProps): ReactElement {
   return (
     <Path
       d={route.path}
@@ -23,4 +28,4 @@ export function Wire({ route, color = 'wire', opacity = 1, width = 3.5 }: WirePr
       strokeLinejoin="round"
     />
   );
-}
+});

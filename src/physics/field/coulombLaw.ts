@@ -74,6 +74,7 @@ export const COULOMB_LAW: FieldLaw<PointCharge> = {
   createSeeds,
   findSeedIndex,
   captureRadius: 11.5,
+  singleFrameSourceCount: 4,
   // The field of one charge at 420 px and at 24 px.
   weakStrength: 1 / 420 ** 2,
   strongStrength: 1 / 24 ** 2,

@@ -78,6 +78,7 @@ export const DIPOLE_LAW: FieldLaw<Dipole> = {
   createSeeds,
   findSeedIndex,
   captureRadius: 15,
+  singleFrameSourceCount: 2,
   // The field beside one magnet at 340 px and at 34 px.
   weakStrength: 1 / 340 ** 3,
   strongStrength: 1 / 34 ** 3,

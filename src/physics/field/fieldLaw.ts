@@ -22,6 +22,8 @@ export interface FieldLaw<Source extends Point> {
   readonly findSeedIndex: (source: Source, point: Point) => number;
   /** A line ends within this distance of a source's center. It is less than any seed's distance. */
   readonly captureRadius: number;
+  /** During a drag, a scene with more sources than this takes two frames. */
+  readonly singleFrameSourceCount: number;
   /** The field strengths at the two ends of the color scale. */
   readonly weakStrength: number;
   readonly strongStrength: number;

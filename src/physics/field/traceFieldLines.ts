@@ -35,11 +35,14 @@ function isEntrance<Source extends Point>(
   return own.x * (point.x - source.x) + own.y * (point.y - source.y) < 0;
 }
 
-/**
- * Traces the lines that leave each source, and then, backward, those that arrive from the edge or from a null
- * point. A backward line that reaches a source would duplicate the forward lines, and is dropped.
- */
-export function traceFieldLines<Source extends Point>(setup: TraceSetup<Source>): FieldLine[] {
+/** The lines that leave the sources. */
+export interface OutgoingLines<Source> {
+  readonly lines: readonly FieldLine[];
+  /** For each source, the entering seeds at which one of `lines` already arrives. */
+  readonly enteredSeedIndices: ReadonlyMap<Source, ReadonlySet<number>>;
+}
+
+export function traceOutgoingLines<Source extends Point>(setup: TraceSetup<Source>): OutgoingLines<Source> {
   const { law, sources } = setup;
   const lines: FieldLine[] = [];
   const enteredSeedIndices = new Map(sources.map((source) => [source, new Set<number>()]));
@@ -59,7 +62,20 @@ export function traceFieldLines<Source extends Point>(setup: TraceSetup<Source>)
       }
     }
   }
+  return { lines, enteredSeedIndices };
+}
 
+/**
+ * Returns all lines: the outgoing ones and, traced backward, those that arrive from the edge or from a null
+ * point. A backward line that reaches a source would duplicate the outgoing lines, and is dropped.
+ */
+export function traceFieldLines<Source extends Point>(
+  setup: TraceSetup<Source>,
+  outgoingLines: OutgoingLines<Source> = traceOutgoingLines(setup),
+): FieldLine[] {
+  const { law, sources } = setup;
+  const { enteredSeedIndices } = outgoingLines;
+  const lines = [...outgoingLines.lines];
   for (const source of sources) {
     const seeds = law
       .createSeeds(source, -1)

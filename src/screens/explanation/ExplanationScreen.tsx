@@ -32,7 +32,7 @@ export const ExplanationScreen = observer(function ExplanationScreen(): ReactEle
   );
   // An Android sheet spans the screen, under a navigation bar at its side.
   const sideMargins = { marginLeft: insets.left, marginRight: insets.right };
-  const context = useSimulationContextGetter(store)();
+  const context = useSimulationContextGetter(store, 'formula')();
   const { title, sections, variables } = store.definition.getExplanation(context);
 
   return (

@@ -16,7 +16,7 @@ const AccessibleCanvas = observer(function AccessibleCanvas(
   props: PropsWithChildren<SimulationStoreProps & Size>,
 ): ReactElement {
   const { store, width, height, children } = props;
-  const getContext = useSimulationContextGetter(store);
+  const getContext = useSimulationContextGetter(store, 'speech');
   const translate = useSimulationTranslate(store.type);
   const getActions = (): readonly CanvasAction[] =>
     store.definition.getCanvasActions?.({ store, translate }) ?? [];

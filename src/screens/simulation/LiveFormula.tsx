@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Formula } from '../../components/formula/Formula';
 import { useCardWidth } from '../../components/layoutContexts';
 import { PanelCard } from '../../components/PanelCard';
+import { useAppStores } from '../../stores/AppStores';
 import { selectValue } from '../../stores/selectValue';
 import { type SimulationStoreProps, useSimulationContextGetter } from './simulationContext';
 
@@ -23,15 +24,19 @@ function GrowingCard({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+const FormulaWithValues = observer(function FormulaWithValues({ store }: SimulationStoreProps): ReactElement {
+  const getContext = useSimulationContextGetter(store, 'formula');
+  const source = selectValue(() => store.definition.getFormula(getContext()));
+  return <Formula source={source} availableWidth={useCardWidth() - 2 * SIDE_PADDING} testID="formula" />;
+});
+
 /** The simulation's law at the chosen level, with the present values. */
 export const LiveFormula = observer(function LiveFormula({ store }: SimulationStoreProps): ReactElement {
-  const getContext = useSimulationContextGetter(store);
-  const cardWidth = useCardWidth();
-  const level = selectValue(() => getContext().level);
-  const source = selectValue(() => store.definition.getFormula(getContext()));
+  const { settings } = useAppStores();
+  const level = selectValue(() => settings.values.explanationLevel);
   return (
-    <GrowingCard key={`${cardWidth} ${level}`}>
-      <Formula source={source} availableWidth={cardWidth - 2 * SIDE_PADDING} testID="formula" />
+    <GrowingCard key={`${useCardWidth()} ${level}`}>
+      <FormulaWithValues store={store} />
     </GrowingCard>
   );
 });

@@ -5,14 +5,14 @@ import { useAppStores } from '../../stores/AppStores';
 import { SimulationClock } from '../../stores/SimulationClock';
 import type { SimulationStore } from '../../stores/SimulationStore';
 
-/** Advances `store` while it is playing, the app is active and no other screen covers this one. */
+/** Advances `store` while it needs frames, the app is active and no other screen covers this one. */
 export function useSimulationClock(store: SimulationStore): void {
   const { services, device } = useAppStores();
   const isFocused = useIsFocused();
   useEffect(() => {
     const clock = new SimulationClock(services.frameScheduler, store.advanceFrame);
     const dispose = autorun(() =>
-      isFocused && device.isAppActive && !store.isPaused ? clock.start() : clock.stop(),
+      isFocused && device.isAppActive && store.needsFrames ? clock.start() : clock.stop(),
     );
     return () => {
       dispose();

@@ -6,10 +6,9 @@ import { SelectionButtons } from '../../drawing/field/SelectionButtons';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import { splitAngle } from './formulas';
 import { computeCompassReading, MAXIMUM_MAGNET_COUNT, reverseMagnet } from './model';
-import type { MagneticProps } from './types';
+import type { MagneticProps, MagneticState } from './types';
 
-function getReadouts({ store, translate }: MagneticProps): Readout[] {
-  const { parameters, model } = store.sampledState;
+function getReadouts({ parameters, model }: MagneticState, translate: MagneticProps['translate']): Readout[] {
   const { fluxDensity, angle } = computeCompassReading(model.sources, model.probePosition);
   const compassReadouts: Readout[] = [
     {
@@ -32,7 +31,7 @@ function getReadouts({ store, translate }: MagneticProps): Readout[] {
 }
 
 export function MagneticPanel(props: MagneticProps): ReactElement {
-  return <FieldPanel store={props.store} getReadouts={() => getReadouts(props)} />;
+  return <FieldPanel store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />;
 }
 
 export function MagneticToolbarActions(props: MagneticProps): ReactElement {

@@ -71,7 +71,7 @@ export const ComponentLabels = observer(function ComponentLabels({
 export const CurrentArrow = observer(function CurrentArrow({
   store,
 }: CapacitorStoreProps): ReactElement | null {
-  const sign = selectValue(() => CURRENT_SIGNS[getFlowState(store.sampledState)]);
+  const sign = selectValue(() => CURRENT_SIGNS[getFlowState(store.textStates.labels)]);
   if (sign === 0) {
     return null;
   }
@@ -91,7 +91,7 @@ export const CurrentArrow = observer(function CurrentArrow({
 /** What the circuit is doing and, opposite it, the slow-motion notice or what a tap does. */
 export const StatusRow = observer(function StatusRow({ store, translate }: CapacitorProps): ReactElement {
   const { isPresenting } = useViewport();
-  const flowState = selectValue(() => getFlowState(store.sampledState));
+  const flowState = selectValue(() => getFlowState(store.textStates.labels));
   const slowdown = selectValue(() => computeSlowdownFactor(store.parameters));
   const chargingMode = selectValue(() => store.parameters.chargingMode);
   const noticeProps = { x: CANVAS_SIZE.width - STATUS_MARGIN, y: STATUS_Y, anchor: 'end' } as const;

@@ -1,12 +1,15 @@
-import { compareStructural } from 'mobx';
+import { computed } from 'mobx';
 import { observer, useLocalObservable } from 'mobx-react-lite';
-import { memo, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
+import type { GraphCurve } from '../../components/graph/GraphCurves';
+import type { Plot } from '../../components/graph/plot';
+import { createIndices } from '../../physics/scalars';
 import { selectValue } from '../../stores/selectValue';
-import { snapCursor } from './cursor';
+import { getTimeScale, snapCursor } from './cursor';
 import { CursorMarker, PaneValues, TimeConstantMarker } from './GraphAnnotations';
-import { type CursorProps, type GraphCursor, type OverlayProps, PANES } from './graphPanes';
+import { createPaneCurves, type GraphCursor, PANES } from './graphPanes';
 import { GraphTime } from './GraphTime';
 import { LivePoints, RecordedTraces } from './GraphTraces';
 import { getReferenceSegment } from './model';
@@ -17,6 +20,7 @@ import { useHeldScale } from './useHeldScale';
 
 /** A new time axis spans at least this many time constants, after which 99% of the change is done. */
 const AXIS_TIME_CONSTANT_COUNT = 5;
+const CURVE_INTERVAL_COUNT = 60;
 
 function createCursor(): GraphCursor {
   return {
@@ -27,35 +31,37 @@ function createCursor(): GraphCursor {
   };
 }
 
-/** `Graph` creates new plots on every render, so they are compared by value. */
-const Overlay = memo(function Overlay({ store, plots, cursor }: OverlayProps & CursorProps): ReactElement {
-  return (
-    <>
-      <RecordedTraces store={store} plots={plots} />
-      <TimeConstantMarker store={store} plots={plots} />
-      <LivePoints store={store} plots={plots} />
-      <CursorMarker store={store} plots={plots} cursor={cursor} />
-      <PaneValues store={store} plots={plots} cursor={cursor} />
-    </>
+function getReferenceCurves(store: CapacitorProps['store'], plots: readonly Plot[]): GraphCurve[] {
+  const segment = selectValue(() => getReferenceSegment(store));
+  const intervalSeconds = plots[0].xAxis.maximum / CURVE_INTERVAL_COUNT;
+  const samples = createIndices(CURVE_INTERVAL_COUNT + 1).map((index) =>
+    sampleSegment(segment, index * intervalSeconds),
   );
-}, compareStructural);
+  return createPaneCurves(plots, samples);
+}
 
 export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorProps): ReactElement {
   const { store, translate } = props;
-  const referenceSegment = selectValue(() => getReferenceSegment(store));
-  const timeConstant = computeTimeConstant(referenceSegment);
-  const axisSeconds = useHeldScale(AXIS_TIME_CONSTANT_COUNT * timeConstant);
-  const timeScale = { timeConstant, axisSeconds };
+  const axisSeconds = useHeldScale(() => AXIS_TIME_CONSTANT_COUNT * computeTimeConstant(store.parameters));
 
   const cursor = useLocalObservable(createCursor);
   // A screen reader leaves the cursor on, and its time may not be on a new axis.
   useEffect(() => cursor.moveTo(undefined), [cursor, axisSeconds]);
+  const moveCursor = useCallback(
+    (fraction: number | undefined) =>
+      cursor.moveTo(
+        fraction === undefined
+          ? undefined
+          : snapCursor(fraction * axisSeconds, getTimeScale(store, axisSeconds)),
+      ),
+    [cursor, store, axisSeconds],
+  );
 
-  const peaks = selectValue(() => computePeaks(store.sampledState, axisSeconds));
+  const peaks = computed(() => computePeaks(store.textStates.labels, axisSeconds));
   const limits = {
-    charge: useAxisLimit(peaks.charge),
-    current: useAxisLimit(peaks.current),
-    voltage: useAxisLimit(peaks.voltage),
+    charge: useAxisLimit(() => peaks.get().charge),
+    current: useAxisLimit(() => peaks.get().current),
+    voltage: useAxisLimit(() => peaks.get().voltage),
   };
   const panes = PANES.map(({ quantity, unit, height, isSigned }) => ({
     yAxis: createAxis({
@@ -65,24 +71,28 @@ export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorP
       intervalCount: isSigned ? 2 : 1,
     }),
     height,
-    curves: [
-      { color: quantity, computeY: (seconds: number) => sampleSegment(referenceSegment, seconds)[quantity] },
-    ],
   }));
   const [chargeUnit, currentUnit, voltageUnit] = panes.map(({ yAxis }) => yAxis.unit);
 
   return (
     <Graph
-      title={translate('graph.title', { chargeUnit, currentUnit, voltageUnit })}
-      headerAccessory={<GraphTime {...props} {...timeScale} cursor={cursor} />}
-      accessibilityLabel={translate('graph.description')}
+      store={store}
+      getTitle={() => translate('graph.title', { chargeUnit, currentUnit, voltageUnit })}
+      headerAccessory={<GraphTime {...props} axisSeconds={axisSeconds} cursor={cursor} />}
+      getDescription={() => translate('graph.description')}
       xAxis={createAxis({ maximum: axisSeconds, unit: 's', intervalCount: 5, labelsUnit: true })}
       panes={panes}
-      isChanging={store.isGestureActive}
-      onCursorChange={(seconds) =>
-        cursor.moveTo(seconds === undefined ? undefined : snapCursor(seconds, timeScale))
-      }
-      renderOverlay={(plots) => <Overlay store={store} plots={plots} cursor={cursor} />}
+      getCurves={(plots) => getReferenceCurves(store, plots)}
+      onCursorChange={moveCursor}
+      renderOverlay={(plots) => (
+        <>
+          <RecordedTraces store={store} plots={plots} />
+          <TimeConstantMarker store={store} plots={plots} />
+          <LivePoints store={store} plots={plots} />
+          <CursorMarker store={store} plots={plots} cursor={cursor} />
+          <PaneValues store={store} plots={plots} cursor={cursor} />
+        </>
+      )}
     />
   );
 });

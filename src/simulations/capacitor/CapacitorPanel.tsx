@@ -4,13 +4,12 @@ import { SliderCard } from '../../components/parameters/SliderCard';
 import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
 import { type QuantityText, splitQuantity } from '../../i18n/formatQuantity';
 import { CapacitorGraph } from './CapacitorGraph';
-import { getLiveSample } from './model';
+import { type CapacitorState, getLiveSample } from './model';
 import { computeTimeConstant } from './segment';
 import type { CapacitorStrings } from './strings/en';
 import type { CapacitorProps } from './types';
 
-function getReadouts({ store, translate }: CapacitorProps): Readout[] {
-  const state = store.sampledState;
+function getReadouts(state: CapacitorState, translate: CapacitorProps['translate']): Readout[] {
   const sample = getLiveSample(state);
   const createReadout = (
     name: keyof CapacitorStrings['readouts'],
@@ -37,7 +36,7 @@ export function CapacitorPanel(props: CapacitorProps): ReactElement {
       <CapacitorGraph {...props} />
       <ParameterChoice store={props.store} name="chargingMode" />
       <SliderCard store={props.store} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
     </>
   );
 }

@@ -109,7 +109,7 @@ export const CursorMarker = observer(function CursorMarker({
   return (
     <>
       <Path d={createVerticalPath(plots, seconds)} stroke={palette.primary} strokeWidth={1.5} />
-      <SampleRings plots={plots} sample={sampleGraphs(store.sampledState, seconds)} />
+      <SampleRings plots={plots} sample={sampleGraphs(store.textStates.labels, seconds)} />
     </>
   );
 });
@@ -122,7 +122,7 @@ export const PaneValues = observer(function PaneValues({
 }: OverlayProps & CursorProps): ReactElement {
   const palette = usePalette();
   const labels = selectValue(() => {
-    const state = store.sampledState;
+    const state = store.textStates.labels;
     const seconds = cursor.seconds;
     const sample = seconds === undefined ? getLiveSample(state) : sampleGraphs(state, seconds);
     return PANES.map(({ quantity, symbol, unit }, index) => {

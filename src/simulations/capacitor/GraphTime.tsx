@@ -6,9 +6,10 @@ import { AppText } from '../../components/AppText';
 import { useMinimumFontSize } from '../../components/layoutContexts';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { selectValue } from '../../stores/selectValue';
-import { countTimeConstants, decrementCursor, incrementCursor, type TimeScale } from './cursor';
+import { countTimeConstants, decrementCursor, getTimeScale, incrementCursor, type TimeScale } from './cursor';
 import { formatSample, formatSeconds } from './formulas';
 import type { CursorProps } from './graphPanes';
+import { computeTimeConstant } from './segment';
 import { sampleGraphs } from './trace';
 import type { CapacitorProps, CapacitorStoreProps } from './types';
 
@@ -24,28 +25,28 @@ function formatCursorTime(seconds: number, timeConstant: number): string {
 }
 
 const LiveTime = observer(function LiveTime({ store }: CapacitorStoreProps): ReactElement {
-  const time = formatQuantity(store.sampledState.model.secondsSinceToggle, 's');
+  const time = formatQuantity(store.textStates.labels.model.secondsSinceToggle, 's');
   return <AppText variant="overline">{`t = ${time}`}</AppText>;
 });
 
 /** The time that the graphs' values refer to. A screen reader adjusts it to move the cursor by τ. */
 export const GraphTime = observer(function GraphTime(
-  props: CapacitorProps & CursorProps & TimeScale,
+  props: CapacitorProps & CursorProps & Pick<TimeScale, 'axisSeconds'>,
 ): ReactElement {
-  const { store, translate, cursor, timeConstant } = props;
+  const { store, translate, cursor, axisSeconds } = props;
   const { seconds } = cursor;
   const reading = selectValue(() =>
     seconds === undefined
       ? undefined
       : {
-          ...formatSample(sampleGraphs(store.sampledState, seconds)),
-          time: formatCursorTime(seconds, timeConstant),
+          ...formatSample(sampleGraphs(store.textStates.labels, seconds)),
+          time: formatCursorTime(seconds, computeTimeConstant(store.parameters)),
         },
   );
 
   function moveCursor(direction: 1 | -1): void {
     const getNextSeconds = direction === 1 ? incrementCursor : decrementCursor;
-    cursor.moveTo(getNextSeconds(seconds, props));
+    cursor.moveTo(getNextSeconds(seconds, getTimeScale(store, axisSeconds)));
   }
 
   return (

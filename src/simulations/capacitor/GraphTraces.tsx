@@ -1,22 +1,29 @@
+import { compareShallow } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { GraphPoint, GraphTrace } from '../../components/graph/overlays';
+import { GraphPoint, TraceLine } from '../../components/graph/overlays';
 import { createTracePath, type Plot, projectX, projectY } from '../../components/graph/plot';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
-import { type OverlayProps, PANES } from './graphPanes';
+import { createPaneCurves, type OverlayProps, PANES } from './graphPanes';
 import { getLiveSample } from './model';
 import { createTrace, getRecording } from './trace';
 
 const [PEAK_FILL_OPACITY, BASELINE_FILL_OPACITY] = [0.34, 0.08];
 
-/** Has each pane's color over that pane, fading toward its baseline, so that one node fills all three areas. */
-const AreaGradient = memo(function AreaGradient(props: {
+interface AreaGradientProps {
   readonly id: string;
   readonly plots: readonly Plot[];
-}): ReactElement {
-  const { id, plots } = props;
+}
+
+/** The ticks keep their positions when an axis limit changes. */
+function hasSameLayout(previous: AreaGradientProps, next: AreaGradientProps): boolean {
+  return previous.plots.every(({ bounds }, index) => compareShallow(bounds, next.plots[index].bounds));
+}
+
+/** Has each pane's color over that pane, fading toward its baseline, so that one node fills all three areas. */
+const AreaGradient = memo(function AreaGradient({ id, plots }: AreaGradientProps): ReactElement {
   const palette = usePalette();
   const { bounds } = plots[plots.length - 1];
   const bottom = bounds.y + bounds.height;
@@ -26,9 +33,9 @@ const AreaGradient = memo(function AreaGradient(props: {
         {plots.flatMap((plot, index) =>
           [...plot.yAxis.ticks]
             .reverse()
-            .map(({ value }) => (
+            .map(({ value }, tickIndex) => (
               <Stop
-                key={`${index} ${value}`}
+                key={`${index} ${tickIndex}`}
                 offset={Math.min(1, projectY(plot, value) / bottom)}
                 stopColor={palette[PANES[index].quantity]}
                 stopOpacity={value === 0 ? BASELINE_FILL_OPACITY : PEAK_FILL_OPACITY}
@@ -38,7 +45,7 @@ const AreaGradient = memo(function AreaGradient(props: {
       </LinearGradient>
     </Defs>
   );
-});
+}, hasSameLayout);
 
 /** The three traces that were recorded since the last toggle. */
 export const RecordedTraces = observer(function RecordedTraces({ store, plots }: OverlayProps): ReactElement {
@@ -48,20 +55,18 @@ export const RecordedTraces = observer(function RecordedTraces({ store, plots }:
     selectValue(() => getRecording(store, axisSeconds)),
     axisSeconds,
   );
-  const traces = PANES.map(({ quantity }, index) => ({
-    plot: plots[index],
-    color: quantity,
-    points: samples.map((sample) => ({ x: sample.seconds, y: sample[quantity] })),
+  const traces = createPaneCurves(plots, samples).map(({ plot, color, points }) => ({
+    plot,
+    color,
+    path: createTracePath(plot, points),
   }));
-  const areaPaths = traces.map(
-    ({ plot, points }) => `${createTracePath(plot, points)}V${projectY(plot, 0)}H${projectX(plot, 0)}Z`,
-  );
+  const areaPaths = traces.map(({ plot, path }) => `${path}V${projectY(plot, 0)}H${projectX(plot, 0)}Z`);
   return (
     <>
       <AreaGradient id={gradientId} plots={plots} />
       <Path d={areaPaths.join('')} fill={`url(#${gradientId})`} />
-      {traces.map((trace) => (
-        <GraphTrace key={trace.color} {...trace} />
+      {traces.map(({ color, path }) => (
+        <TraceLine key={color} path={path} color={color} />
       ))}
     </>
   );

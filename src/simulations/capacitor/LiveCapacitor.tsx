@@ -14,53 +14,51 @@ import { useHeldScale } from './useHeldScale';
 /** The capacitor voltage at which the plates have 63% of their full color. */
 const TINT_VOLTAGE = 0.4;
 
-interface LivePlatesProps extends CapacitorStoreProps {
-  readonly width: number;
-}
-
-interface SignProps extends LivePlatesProps {
+interface SignProps extends CapacitorProps {
   /** In coulombs. */
   readonly chargePerSign: number;
 }
 
-/** The count is limited to two rows, since the sampled charge can predate `chargePerSign` during a drag. */
-function countSigns({ store, chargePerSign }: SignProps): number {
-  return Math.min(2 * SIGNS_PER_ROW, Math.round(getLiveSample(store.sampledState).charge / chargePerSign));
+function selectPlateWidth({ store }: CapacitorStoreProps): number {
+  return selectValue(() => computePlateWidth(store.parameters.capacitance));
 }
 
-const LiveTint = observer(function LiveTint({ store, width }: LivePlatesProps): ReactElement {
-  const intensity = selectFraction(() => 1 - Math.exp(-getLiveSample(store).voltage / TINT_VOLTAGE));
-  return <PlateTint width={width} intensity={intensity} />;
+/** The count is limited to two rows, since the sampled charge can predate `chargePerSign` during a drag. */
+function countSigns({ store, chargePerSign }: SignProps): number {
+  return Math.min(
+    2 * SIGNS_PER_ROW,
+    Math.round(getLiveSample(store.textStates.labels).charge / chargePerSign),
+  );
+}
+
+const LivePlates = observer(function LivePlates(props: CapacitorStoreProps): ReactElement {
+  return <Plates width={selectPlateWidth(props)} />;
+});
+
+const LiveTint = observer(function LiveTint(props: CapacitorStoreProps): ReactElement {
+  const intensity = selectFraction(() => 1 - Math.exp(-getLiveSample(props.store).voltage / TINT_VOLTAGE));
+  return <PlateTint width={selectPlateWidth(props)} intensity={intensity} />;
 });
 
 const LiveCharges = observer(function LiveCharges(props: SignProps): ReactElement {
-  return <PlateCharges width={props.width} signCount={selectValue(() => countSigns(props))} />;
+  return <PlateCharges width={selectPlateWidth(props)} signCount={selectValue(() => countSigns(props))} />;
 });
 
-const PlateLayers = observer(function PlateLayers(props: CapacitorProps & SignProps): ReactElement {
-  const { store, translate, width, chargePerSign } = props;
-  const { isPresenting } = useViewport();
+const PlateLabels = observer(function PlateLabels(props: SignProps): ReactElement {
+  const { translate, chargePerSign } = props;
+  const width = selectPlateWidth(props);
   const hasField = selectValue(() => countSigns(props) > 0);
   const { x, y } = CAPACITOR_CENTER;
   return (
     <>
-      <CanvasLayer bounds={PLATE_BOUNDS}>
-        <Plates width={width} />
-        <LiveTint store={store} width={width} />
-        <LiveCharges {...props} />
-      </CanvasLayer>
-      {!isPresenting && (
-        <CanvasLayer>
-          {hasField && <MathLabel x={x + width / 2 + 9} y={y} source="E" color="positive" fontSize={16} />}
-          <TextLabel
-            x={x - width / 2 - 10}
-            y={y + 32}
-            text={translate('canvas.signKey', { charge: formatQuantity(chargePerSign, 'C') })}
-            anchor="end"
-            fontSize={12}
-          />
-        </CanvasLayer>
-      )}
+      {hasField && <MathLabel x={x + width / 2 + 9} y={y} source="E" color="positive" fontSize={16} />}
+      <TextLabel
+        x={x - width / 2 - 10}
+        y={y + 32}
+        text={translate('canvas.signKey', { charge: formatQuantity(chargePerSign, 'C') })}
+        anchor="end"
+        fontSize={12}
+      />
     </>
   );
 });
@@ -68,8 +66,23 @@ const PlateLayers = observer(function PlateLayers(props: CapacitorProps & SignPr
 /** Each sign stands for a held amount of charge, so the signs stay when V₀ or C changes and Q does not. */
 export const LiveCapacitor = observer(function LiveCapacitor(props: CapacitorProps): ReactElement {
   const { store } = props;
-  const { capacitance, sourceVoltage } = store.parameters;
-  const peakCharge = selectValue(() => Math.max(capacitance * sourceVoltage, store.model.segmentStartCharge));
-  const chargePerSign = useHeldScale(peakCharge / SIGNS_PER_ROW);
-  return <PlateLayers {...props} width={computePlateWidth(capacitance)} chargePerSign={chargePerSign} />;
+  const { isPresenting } = useViewport();
+  const chargePerSign = useHeldScale(() => {
+    const { capacitance, sourceVoltage } = store.parameters;
+    return Math.max(capacitance * sourceVoltage, store.model.segmentStartCharge) / SIGNS_PER_ROW;
+  });
+  return (
+    <>
+      <CanvasLayer bounds={PLATE_BOUNDS}>
+        <LivePlates store={store} />
+        <LiveTint store={store} />
+        <LiveCharges {...props} chargePerSign={chargePerSign} />
+      </CanvasLayer>
+      {!isPresenting && (
+        <CanvasLayer>
+          <PlateLabels {...props} chargePerSign={chargePerSign} />
+        </CanvasLayer>
+      )}
+    </>
+  );
 });

@@ -1,6 +1,7 @@
 import { Fragment, memo, type ReactElement, useId } from 'react';
 import { Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createArrowPath, createPolylinePath, createSignPath } from '../../drawing/paths';
+import { VerticalGradient } from '../../drawing/VerticalGradient';
 import { computeLogarithmicFraction, createIndices, interpolateLinearly } from '../../physics/scalars';
 import { usePalette } from '../../theme/theme';
 import type { Point } from '../../types/geometry';
@@ -72,12 +73,7 @@ export const Plates = memo(function Plates({ width }: PlatesProps): ReactElement
   const left = CAPACITOR_CENTER.x - width / 2;
   return (
     <>
-      <Defs>
-        <LinearGradient id={faceGradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={palette.wire} stopOpacity={0.3} />
-          <Stop offset={1} stopColor={palette.wire} stopOpacity={0.7} />
-        </LinearGradient>
-      </Defs>
+      <VerticalGradient id={faceGradientId} topColor={palette.wire} topOpacity={0.3} bottomOpacity={0.7} />
       {[UPPER_PLATE_TOP, GAP_BOTTOM].map((top) => (
         <Fragment key={top}>
           <Path d={createUpperFacePath(width, top)} fill={`url(#${faceGradientId})`} />

@@ -5,9 +5,10 @@ import { AppText } from '../../components/AppText';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
 import { GraphPoint, GraphTrace } from '../../components/graph/overlays';
-import { type Plot, projectX, projectY } from '../../components/graph/plot';
+import { type Plot, projectX, projectY, sampleFunction } from '../../components/graph/plot';
 import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
+import type { Point } from '../../types/geometry';
 import { computeCurrent } from './model';
 import { PARAMETERS } from './parameters';
 import type { CircuitProps } from './types';
@@ -18,6 +19,11 @@ const VOLTAGE_AXIS = createAxis({
   intervalCount: 4,
   labelsUnit: true,
 });
+
+/** Returns the two ends of the line I = V/R. */
+function sampleLine({ parameters: { resistance } }: CircuitProps['store']): Point[] {
+  return sampleFunction((voltage) => computeCurrent({ voltage, resistance }), 0, VOLTAGE_AXIS.maximum, 1);
+}
 
 /** The operating point, and the rectangle whose area is V × I. */
 const OperatingPoint = observer(function OperatingPoint({
@@ -43,22 +49,20 @@ const OperatingPoint = observer(function OperatingPoint({
 });
 
 export const CircuitGraph = observer(function CircuitGraph({ store, translate }: CircuitProps): ReactElement {
-  const resistance = selectValue(() => store.parameters.resistance);
-  const computeY = (voltage: number): number => computeCurrent({ voltage, resistance });
-  const currentAxis = createAxis({ maximum: useAxisLimit(computeY(VOLTAGE_AXIS.maximum)), unit: 'A' });
+  const currentAxis = createAxis({ maximum: useAxisLimit(() => sampleLine(store)[1].y), unit: 'A' });
   return (
     <Graph
-      title={translate('graph.title', { unit: currentAxis.unit })}
+      store={store}
+      getTitle={() => translate('graph.title', { unit: currentAxis.unit })}
       headerAccessory={
         <AppText variant="caption" color="onSurfaceVariant">
           {translate('graph.area')}
         </AppText>
       }
-      accessibilityLabel={translate('graph.description')}
+      getDescription={() => translate('graph.description')}
       xAxis={VOLTAGE_AXIS}
-      panes={[{ yAxis: currentAxis, height: 88, curves: [{ color: 'current', computeY }] }]}
-      curveIntervalCount={1}
-      isChanging={store.isGestureActive}
+      panes={[{ yAxis: currentAxis, height: 88 }]}
+      getCurves={([plot]) => [{ plot, color: 'current', points: selectValue(() => sampleLine(store)) }]}
       renderOverlay={([plot]) => <OperatingPoint store={store} plot={plot} />}
     />
   );

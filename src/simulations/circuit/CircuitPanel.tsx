@@ -5,10 +5,9 @@ import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import { CircuitGraph } from './CircuitGraph';
 import { computeCurrent, computePower } from './model';
-import type { CircuitProps } from './types';
+import type { CircuitProps, CircuitState } from './types';
 
-function getReadouts({ store, translate }: CircuitProps): Readout[] {
-  const { parameters } = store.sampledState;
+function getReadouts({ parameters }: CircuitState, translate: CircuitProps['translate']): Readout[] {
   return [
     {
       name: 'current',
@@ -28,7 +27,7 @@ export function CircuitPanel(props: CircuitProps): ReactElement {
   return (
     <>
       <SliderCard store={props.store} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
       <ParameterChoice store={props.store} name="flowConvention" />
       <CircuitGraph {...props} />
     </>

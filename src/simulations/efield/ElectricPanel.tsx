@@ -5,10 +5,9 @@ import { FieldPanel } from '../../drawing/field/FieldPanel';
 import { SelectionButtons } from '../../drawing/field/SelectionButtons';
 import { splitQuantity } from '../../i18n/formatQuantity';
 import { computeFieldStrength, computePotential, MAXIMUM_CHARGE_COUNT, reverseCharge } from './model';
-import type { ElectricProps } from './types';
+import type { ElectricProps, ElectricState } from './types';
 
-function getReadouts({ store, translate }: ElectricProps): Readout[] {
-  const { parameters, model } = store.sampledState;
+function getReadouts({ parameters, model }: ElectricState, translate: ElectricProps['translate']): Readout[] {
   const { sources, probePosition } = model;
   const probeReadouts: Readout[] = [
     {
@@ -36,7 +35,7 @@ function getReadouts({ store, translate }: ElectricProps): Readout[] {
 }
 
 export function ElectricPanel(props: ElectricProps): ReactElement {
-  return <FieldPanel store={props.store} getReadouts={() => getReadouts(props)} />;
+  return <FieldPanel store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />;
 }
 
 export function ElectricToolbarActions(props: ElectricProps): ReactElement {

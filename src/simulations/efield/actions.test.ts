@@ -54,6 +54,7 @@ test('a charge placed by a long press can be dragged without lifting the finger'
 
   controller.beginDrag();
   controller.moveDrag({ x: 0.6, y: 0.1 });
+  store.advanceFrame(1 / 60);
 
   expect(store.model.sources[2]).toEqual(expectPosition(0.6, 0.1));
 });

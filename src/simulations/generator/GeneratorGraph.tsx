@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { createAxis, useAxisLimit } from '../../components/graph/axes';
+import { createAxis, holdAxisLimit, useAxisLimit } from '../../components/graph/axes';
 import { computeCursorTime } from '../../components/graph/computeCursorTime';
 import { Graph } from '../../components/graph/Graph';
 import { GraphTrace } from '../../components/graph/overlays';
@@ -10,9 +10,13 @@ import { ParameterToggle } from '../../components/parameters/ParameterToggle';
 import { createCirclePath } from '../../drawing/paths';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { removeRoundingError } from '../../physics/scalars';
+import { selectValue } from '../../stores/selectValue';
 import { usePalette } from '../../theme/theme';
+import type { Point } from '../../types/geometry';
+import type { TextKind } from '../../types/simulation';
 import { isPowerFlashing } from './displayScales';
 import { computeEmf, computeFlux, computeFrequency, computePeakEmf, computePeakFlux } from './model';
+import type { GeneratorParameters } from './parameters';
 import type { GeneratorProps } from './types';
 
 const MINIMUM_CYCLE_COUNT = 2;
@@ -27,20 +31,27 @@ interface OverlayProps extends Pick<GeneratorProps, 'store'> {
   readonly emfPlot: Plot;
   /** The same pane, with the flux's own vertical axis. */
   readonly fluxPlot: Plot;
-  /** Number of sampling intervals across the whole time axis. */
-  readonly intervalCount: number;
 }
 
-const FluxCurve = observer(function FluxCurve({
-  store,
-  fluxPlot,
-  intervalCount,
-}: OverlayProps): ReactElement {
-  const { parameters } = store;
-  const computeY = (time: number): number => computeFlux(parameters, parameters.angularFrequency * time);
+/** Samples a function of the phase from time 0 to `endTime`, at a density that depends only on the axis and ω. */
+function samplePhaseFunction(
+  computeValue: (parameters: GeneratorParameters, phase: number) => number,
+  parameters: GeneratorParameters,
+  { xAxis }: Plot,
+  endTime: number = xAxis.maximum,
+): Point[] {
+  const intervalsPerSecond = Math.max(
+    MINIMUM_INTERVAL_COUNT / xAxis.maximum,
+    MINIMUM_INTERVALS_PER_CYCLE * computeFrequency(parameters),
+  );
+  const computeY = (time: number): number => computeValue(parameters, parameters.angularFrequency * time);
+  return sampleFunction(computeY, 0, endTime, Math.max(1, Math.round(intervalsPerSecond * endTime)));
+}
+
+const FluxCurve = observer(function FluxCurve({ store, fluxPlot }: OverlayProps): ReactElement {
   return (
     <Path
-      d={createTracePath(fluxPlot, sampleFunction(computeY, 0, fluxPlot.xAxis.maximum, intervalCount))}
+      d={createTracePath(fluxPlot, samplePhaseFunction(computeFlux, store.parameters, fluxPlot))}
       fill="none"
       stroke={usePalette().flux}
       strokeWidth={1.5}
@@ -51,28 +62,21 @@ const FluxCurve = observer(function FluxCurve({
 });
 
 /** The EMF up to the cursor, or across the whole axis where restarting the trace would flash. */
-const EmfTrace = observer(function EmfTrace({ store, emfPlot, intervalCount }: OverlayProps): ReactElement {
+const EmfTrace = observer(function EmfTrace({ store, emfPlot }: OverlayProps): ReactElement {
   const { voltage } = usePalette();
   const { parameters } = store;
-  const timeLimit = emfPlot.xAxis.maximum;
-  const computeY = (time: number): number => computeEmf(parameters, parameters.angularFrequency * time);
   if (isPowerFlashing(store)) {
     return (
       <GraphTrace
         plot={emfPlot}
         color="voltage"
-        points={sampleFunction(computeY, 0, timeLimit, intervalCount)}
+        points={samplePhaseFunction(computeEmf, parameters, emfPlot)}
         isFilled
       />
     );
   }
-  const endTime = computeCursorTime(store.model.phase, computeFrequency(parameters), timeLimit);
-  const points = sampleFunction(
-    computeY,
-    0,
-    endTime,
-    Math.max(1, Math.ceil((intervalCount * endTime) / timeLimit)),
-  );
+  const endTime = computeCursorTime(store.model.phase, computeFrequency(parameters), emfPlot.xAxis.maximum);
+  const points = samplePhaseFunction(computeEmf, parameters, emfPlot, endTime);
   // The trace starts and ends on the time axis, so that one node gives both the line and the shaded area.
   return (
     <Path
@@ -113,47 +117,44 @@ const Cursor = observer(function Cursor({ store, emfPlot, fluxPlot }: OverlayPro
 });
 
 /** No peak falls below a tenth of 10 mV, so a held axis would leave the smallest peak nearly flat. */
-function useEmfLimit(peakEmf: number): number {
-  const heldLimit = useAxisLimit(peakEmf);
-  return removeRoundingError(peakEmf) <= SMALLEST_PEAK_EMF ? SMALLEST_PEAK_EMF : heldLimit;
+function holdEmfLimit(limit: number, peakEmf: number): number {
+  return removeRoundingError(peakEmf) <= SMALLEST_PEAK_EMF
+    ? SMALLEST_PEAK_EMF
+    : holdAxisLimit(limit, peakEmf);
 }
 
 export const GeneratorGraph = observer(function GeneratorGraph({
   store,
   translate,
 }: GeneratorProps): ReactElement {
-  const { parameters } = store;
-  const frequency = computeFrequency(parameters);
-  const timeLimit = useAxisLimit(MINIMUM_CYCLE_COUNT / frequency);
-  const emfLimit = useEmfLimit(computePeakEmf(parameters));
-  const fluxLimit = useAxisLimit(computePeakFlux(parameters));
+  const showsFlux = selectValue(() => store.parameters.showsFlux);
+  const timeLimit = useAxisLimit(() => MINIMUM_CYCLE_COUNT / computeFrequency(store.parameters));
+  const emfLimit = useAxisLimit(() => computePeakEmf(store.parameters), holdEmfLimit);
+  const fluxLimit = useAxisLimit(() => computePeakFlux(store.parameters));
   const emfAxis = createAxis({ minimum: -emfLimit, maximum: emfLimit, unit: 'V' });
   const fluxAxis = createAxis({ minimum: -fluxLimit, maximum: fluxLimit, unit: 'Wb' });
-  const intervalCount = Math.max(
-    MINIMUM_INTERVAL_COUNT,
-    Math.ceil(MINIMUM_INTERVALS_PER_CYCLE * frequency * timeLimit),
-  );
-  const computeY = (time: number): number => computeEmf(parameters, parameters.angularFrequency * time);
-  const textKey = parameters.showsFlux ? 'graph.emfAndFlux' : 'graph.emf';
-  const textValues = {
+  const textKey = showsFlux ? 'graph.emfAndFlux' : 'graph.emf';
+  const getTextValues = (textKind: TextKind): Record<string, string> => ({
     unit: emfAxis.unit,
     fluxLimit: formatQuantity(fluxLimit, 'Wb'),
-    peakEmf: formatQuantity(computePeakEmf(parameters), 'V'),
-  };
+    peakEmf: formatQuantity(computePeakEmf(store.textStates[textKind].parameters), 'V'),
+  });
   return (
     <Graph
-      title={translate(`${textKey}.title`, textValues)}
+      store={store}
+      getTitle={() => translate(`${textKey}.title`, getTextValues('labels'))}
       headerAccessory={<ParameterToggle store={store} name="showsFlux" />}
-      accessibilityLabel={translate(`${textKey}.description`, textValues)}
+      getDescription={() => translate(`${textKey}.description`, getTextValues('speech'))}
       xAxis={createAxis({ maximum: timeLimit, unit: 's', intervalCount: 5, labelsUnit: true })}
-      panes={[{ yAxis: emfAxis, height: PANE_HEIGHT, curves: [{ color: 'voltage', computeY }] }]}
-      curveIntervalCount={intervalCount}
-      isChanging={store.isGestureActive}
+      panes={[{ yAxis: emfAxis, height: PANE_HEIGHT }]}
+      getCurves={([plot]) => [
+        { plot, color: 'voltage', points: samplePhaseFunction(computeEmf, store.parameters, plot) },
+      ]}
       renderOverlay={([emfPlot]) => {
-        const overlayProps = { store, emfPlot, fluxPlot: { ...emfPlot, yAxis: fluxAxis }, intervalCount };
+        const overlayProps = { store, emfPlot, fluxPlot: { ...emfPlot, yAxis: fluxAxis } };
         return (
           <>
-            {parameters.showsFlux && <FluxCurve {...overlayProps} />}
+            {showsFlux && <FluxCurve {...overlayProps} />}
             <EmfTrace {...overlayProps} />
             <Cursor {...overlayProps} />
           </>

@@ -13,10 +13,12 @@ import {
   computePower,
 } from './model';
 import type { GeneratorStrings } from './strings/en';
-import type { GeneratorProps } from './types';
+import type { GeneratorProps, GeneratorState } from './types';
 
-function getReadouts({ store, translate }: GeneratorProps): Readout[] {
-  const { parameters, model } = store.sampledState;
+function getReadouts(
+  { parameters, model }: GeneratorState,
+  translate: GeneratorProps['translate'],
+): Readout[] {
   const createReadout = (
     name: keyof GeneratorStrings['variables'],
     value: number,
@@ -43,7 +45,7 @@ export function GeneratorPanel(props: GeneratorProps): ReactElement {
     <>
       <GeneratorGraph {...props} />
       <SliderCard store={props.store} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { memo, type ReactElement, useId } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { TextLabel } from '../../drawing/labels';
 import { createPolylinePath } from '../../drawing/paths';
+import { VerticalGradient } from '../../drawing/VerticalGradient';
 import { usePalette } from '../../theme/theme';
 import { createFieldArrowheadPath, createFieldLinePath, createFieldLines } from './fieldLines';
 import { POLE } from './geometry';
@@ -41,12 +42,7 @@ const PolePiece = memo(function PolePiece({ side }: { readonly side: -1 | 1 }): 
   const color = side < 0 ? palette.positiveFill : palette.negativeFill;
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={SHADOW} stopOpacity={0} />
-          <Stop offset={1} stopColor={SHADOW} stopOpacity={0.24} />
-        </LinearGradient>
-      </Defs>
+      <VerticalGradient id={gradientId} topColor={SHADOW} topOpacity={0} bottomOpacity={0.24} />
       <Path
         d={frontFace + topFace + innerFace}
         fill={color}

@@ -4,10 +4,9 @@ import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
 import { splitQuantity, splitScientific } from '../../i18n/formatQuantity';
 import { HallChoices } from './HallChoices';
 import { computeDriftVelocity, computeHallCoefficient, computeHallField, computeHallVoltage } from './model';
-import type { HallProps } from './types';
+import type { HallProps, HallState } from './types';
 
-function getReadouts({ store, translate }: HallProps): Readout[] {
-  const { parameters } = store.sampledState;
+function getReadouts({ parameters }: HallState, translate: HallProps['translate']): Readout[] {
   return [
     {
       name: 'hallVoltage',
@@ -39,7 +38,11 @@ export function HallPanel(props: HallProps): ReactElement {
     <>
       <HallChoices {...props} />
       <SliderCard store={props.store} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} maximumColumnCount={2} />
+      <ReadoutGrid
+        store={props.store}
+        getReadouts={(state) => getReadouts(state, props.translate)}
+        maximumColumnCount={2}
+      />
     </>
   );
 }

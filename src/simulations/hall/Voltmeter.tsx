@@ -80,7 +80,7 @@ export const Voltmeter = memo(function Voltmeter(): ReactElement {
 export const VoltmeterReading = observer(function VoltmeterReading({
   store,
 }: Pick<HallProps, 'store'>): ReactElement {
-  const text = selectValue(() => formatHallVoltage(store.sampledState.parameters));
+  const text = selectValue(() => formatHallVoltage(store.textStates.labels.parameters));
   const valueProps = { y: TERMINAL_Y, text, color: 'voltage', fontSize: 17, isBold: true } as const;
   return (
     <CanvasLayer bounds={BODY} testID="voltmeter-reading">

@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useState } from 'react';
-import { createAxis, holdAxisLimit, roundUpAxisLimit } from '../../components/graph/axes';
+import type { ReactElement } from 'react';
+import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
 import { GraphPoint, GraphTrace } from '../../components/graph/overlays';
 import type { Plot } from '../../components/graph/plot';
-import { selectValue } from '../../stores/selectValue';
 import { findLargestCurrent, getHistoryPoints, HISTORY_SECONDS } from './currentHistory';
 import { computeCurrent } from './faraday';
 import { computePeakEmf, predictSlowPassPeak } from './measurement';
@@ -20,19 +19,10 @@ const TIME_AXIS = createAxis({
 });
 
 /** The axis always has room for a slow pass, so that it does not shrink to fit the start of every pulse. */
-function getRequiredCurrent({ sampledState: { parameters, model } }: InductionStore): number {
+function getRequiredCurrent(store: InductionStore): number {
+  const { parameters, model } = store.textStates.labels;
   const passCurrent = Math.abs(computeCurrent(computePeakEmf(predictSlowPassPeak(parameters))));
   return Math.max(passCurrent, findLargestCurrent(getMeasurement(model).history));
-}
-
-/** Unlike `useAxisLimit`, renders only when the limit changes, and not for each new maximum of the data. */
-function useCurrentLimit(store: InductionStore): number {
-  const [previousLimit, setPreviousLimit] = useState(() => roundUpAxisLimit(getRequiredCurrent(store)));
-  const limit = selectValue(() => holdAxisLimit(previousLimit, getRequiredCurrent(store)));
-  if (limit !== previousLimit) {
-    setPreviousLimit(limit);
-  }
-  return limit;
 }
 
 const CurrentTrace = observer(function CurrentTrace({
@@ -52,15 +42,15 @@ export const CurrentGraph = observer(function CurrentGraph({
   store,
   translate,
 }: InductionProps): ReactElement {
-  const limit = useCurrentLimit(store);
+  const limit = useAxisLimit(() => getRequiredCurrent(store));
   const currentAxis = createAxis({ minimum: -limit, maximum: limit, unit: 'A' });
   return (
     <Graph
-      title={translate('graph.title', { unit: currentAxis.unit })}
-      accessibilityLabel={translate('graph.description')}
+      store={store}
+      getTitle={() => translate('graph.title', { unit: currentAxis.unit })}
+      getDescription={() => translate('graph.description')}
       xAxis={TIME_AXIS}
       panes={[{ yAxis: currentAxis, height: 84 }]}
-      isChanging={false}
       renderOverlay={([plot]) => <CurrentTrace store={store} plot={plot} />}
     />
   );

@@ -25,7 +25,7 @@ const Needle = observer(function Needle({ store }: InductionProps): ReactElement
 });
 
 const Reading = observer(function Reading({ store }: InductionProps): ReactElement {
-  const text = selectValue(() => formatQuantity(getEmf(store.sampledState), 'V', { isSigned: true }));
+  const text = selectValue(() => formatQuantity(getEmf(store.textStates.labels), 'V', { isSigned: true }));
   const y = READING_BOUNDS.y + READING_BOUNDS.height / 2 - 1;
   return <TextLabel x={PIVOT.x} y={y} text={text} color="voltage" fontSize={16} isBold />;
 });

@@ -27,7 +27,7 @@ export const HeldPeak = observer(function HeldPeak({
 }: InductionProps): ReactElement | null {
   const palette = usePalette();
   const fontSize = useLabelFontSize(16);
-  const emf = selectValue(() => computePeakEmf(getMeasurement(store.sampledState.model).peak));
+  const emf = selectValue(() => computePeakEmf(getMeasurement(store.textStates.labels.model).peak));
   if (emf === 0) {
     return null;
   }

@@ -12,10 +12,12 @@ import { CurrentGraph } from './CurrentGraph';
 import { computeCurrent, computeFlux } from './faraday';
 import { computePeakEmf } from './measurement';
 import { getEmf, getMeasurement } from './model';
-import type { InductionProps } from './types';
+import type { InductionProps, InductionState } from './types';
 
-function getReadouts({ store, translate }: InductionProps): Readout[] {
-  const { parameters, model } = store.sampledState;
+function getReadouts(
+  { parameters, model }: InductionState,
+  translate: InductionProps['translate'],
+): Readout[] {
   return [
     {
       name: 'flux',
@@ -69,7 +71,7 @@ export function InductionPanel(props: InductionProps): ReactElement {
       </ChipRow>
       <SliderCard store={props.store} />
       <ParameterChoice store={props.store} name="leadingPole" />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
     </>
   );
 }

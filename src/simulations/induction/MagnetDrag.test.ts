@@ -129,10 +129,11 @@ test('the first move after a long rest is not spread over the rest', () => {
   expect(store.model.magnetPosition).toBeCloseTo(-0.088, 10);
 });
 
-test('the magnet is drawn under the finger without delay', () => {
+test('the magnet is drawn under the finger in the next frame, without the delay of the flux', () => {
   const { store, drag } = beginTouch();
 
   drag.handleMove([createTouch(0.02, 0.04)]);
+  store.advanceFrame(1 / 60);
 
   expect(getDrawnPosition(store.model)).toBeCloseTo(-0.05, 10);
 });
@@ -182,6 +183,7 @@ test('a second finger neither moves the magnet nor ends the drag', () => {
 
   drag.handleMove([createTouch(0.04, 0.15, 1)]);
   drag.handleRelease([createTouch(0.06, 0.15, 1)]);
+  store.advanceFrame(1 / 60);
 
   expect([getDrawnPosition(store.model), store.isGestureActive]).toEqual([expect.closeTo(-0.08, 10), true]);
 });

@@ -41,7 +41,7 @@ const MagnetTransform = observer(function MagnetTransform(
 /** The velocity, or for a still magnet a cue that it moves both ways. It follows the 10 Hz sample. */
 const MotionArrow = observer(function MotionArrow({ store }: StoreProps): ReactElement {
   const signedLength = selectValue(() => {
-    const { velocity } = getMeasurement(store.sampledState.model);
+    const { velocity } = getMeasurement(store.textStates.labels.model);
     const length = Math.min(MINIMUM_ARROW_LENGTH + ARROW_SCALE * Math.abs(velocity), MAXIMUM_ARROW_LENGTH);
     return Math.sign(velocity) * Math.round(length);
   });

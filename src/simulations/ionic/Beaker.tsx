@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useId } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import { VerticalGradient } from '../../drawing/VerticalGradient';
 import { createIndices, interpolateLinearly } from '../../physics/scalars';
 import { useTheme } from '../../theme/theme';
 import { BEAKER, SURFACE_Y } from './geometry';
@@ -42,12 +43,13 @@ export const Beaker = memo(function Beaker({ tint }: { readonly tint: number }):
   const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={palette.flux} stopOpacity={isDark ? 0.26 : 0.13} />
-          <Stop offset={1} stopColor={palette.negative} stopOpacity={isDark ? 0.2 : 0.24} />
-        </LinearGradient>
-      </Defs>
+      <VerticalGradient
+        id={gradientId}
+        topColor={palette.flux}
+        topOpacity={isDark ? 0.26 : 0.13}
+        bottomColor={palette.negative}
+        bottomOpacity={isDark ? 0.2 : 0.24}
+      />
       <Path d={GLASS_PATH} fill={palette.canvas} />
       <Path d={SOLUTION_PATH} fill={`url(#${gradientId})`} fillOpacity={interpolateLinearly(0.45, 1, tint)} />
       <Path d={SURFACE_PATH} fill="none" stroke={palette.flux} strokeOpacity={0.65} strokeWidth={1.5} />

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
 import { GraphPoint, GraphTrace } from '../../components/graph/overlays';
-import type { Plot } from '../../components/graph/plot';
+import { type Plot, sampleFunction } from '../../components/graph/plot';
 import { selectValue } from '../../stores/selectValue';
+import type { Point } from '../../types/geometry';
 import { computeConductivity } from './electrolyte';
 import { PARAMETERS } from './parameters';
 import type { IonicProps } from './types';
@@ -17,15 +18,20 @@ const TEMPERATURE_AXIS = createAxis({
   labelsUnit: true,
 });
 
+/** Returns the ends of the line σ(T), from the lowest temperature to `endTemperature`. */
+function sampleLine(
+  { parameters }: IonicProps['store'],
+  endTemperature: number = TEMPERATURE_AXIS.maximum,
+): Point[] {
+  const computeY = (temperature: number): number => computeConductivity({ ...parameters, temperature });
+  return sampleFunction(computeY, TEMPERATURE_AXIS.minimum, endTemperature, 1);
+}
+
 const OperatingPoint = observer(function OperatingPoint({
   store,
   plot,
 }: Pick<IonicProps, 'store'> & { readonly plot: Plot }): ReactElement {
-  const { parameters } = store;
-  const points = [TEMPERATURE_AXIS.minimum, parameters.temperature].map((temperature) => ({
-    x: temperature,
-    y: computeConductivity({ ...parameters, temperature }),
-  }));
+  const points = selectValue(() => sampleLine(store, store.parameters.temperature));
   return (
     <>
       <GraphTrace plot={plot} color="current" points={points} />
@@ -35,24 +41,15 @@ const OperatingPoint = observer(function OperatingPoint({
 });
 
 export const IonicGraph = observer(function IonicGraph({ store, translate }: IonicProps): ReactElement {
-  const { concentration, mobility } = selectValue(() => ({
-    concentration: store.parameters.concentration,
-    mobility: store.parameters.mobility,
-  }));
-  const computeY = (temperature: number): number =>
-    computeConductivity({ concentration, mobility, temperature });
-  const conductivityAxis = createAxis({
-    maximum: useAxisLimit(computeY(TEMPERATURE_AXIS.maximum)),
-    unit: 'S/m',
-  });
+  const conductivityAxis = createAxis({ maximum: useAxisLimit(() => sampleLine(store)[1].y), unit: 'S/m' });
   return (
     <Graph
-      title={translate('graph.title', { unit: conductivityAxis.unit })}
-      accessibilityLabel={translate('graph.description')}
+      store={store}
+      getTitle={() => translate('graph.title', { unit: conductivityAxis.unit })}
+      getDescription={() => translate('graph.description')}
       xAxis={TEMPERATURE_AXIS}
-      panes={[{ yAxis: conductivityAxis, height: 88, curves: [{ color: 'current', computeY }] }]}
-      curveIntervalCount={1}
-      isChanging={store.isGestureActive}
+      panes={[{ yAxis: conductivityAxis, height: 88 }]}
+      getCurves={([plot]) => [{ plot, color: 'current', points: selectValue(() => sampleLine(store)) }]}
       renderOverlay={([plot]) => <OperatingPoint store={store} plot={plot} />}
     />
   );

@@ -10,10 +10,9 @@ import {
 } from './electrolyte';
 import { IonicGraph } from './IonicGraph';
 import { PARAMETERS } from './parameters';
-import type { IonicProps } from './types';
+import type { IonicProps, IonicState } from './types';
 
-function getReadouts({ store, translate }: IonicProps): Readout[] {
-  const { parameters } = store.sampledState;
+function getReadouts({ parameters }: IonicState, translate: IonicProps['translate']): Readout[] {
   return [
     {
       name: 'driftVelocity',
@@ -45,7 +44,7 @@ export function IonicPanel(props: IonicProps): ReactElement {
   return (
     <>
       <SliderCard store={props.store} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
       <IonicGraph {...props} />
     </>
   );

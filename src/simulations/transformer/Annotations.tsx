@@ -35,7 +35,7 @@ const WindingLabels = observer(function WindingLabels({
 }: TransformerProps & { readonly windingName: WindingName }): ReactElement {
   const { isPresenting } = useViewport();
   const { voltage, current, turnCount } = selectValue(
-    () => computeWindings(store.sampledState.parameters)[windingName],
+    () => computeWindings(store.textStates.labels.parameters)[windingName],
   );
   const getColumnX = (offset: number): number => CENTER_X + OUTWARD_SIGN[windingName] * offset;
   const x = getColumnX(COLUMN_OFFSET.values);
@@ -73,7 +73,9 @@ const WindingLabels = observer(function WindingLabels({
 });
 
 const FluxLabel = observer(function FluxLabel({ store }: Pick<TransformerProps, 'store'>): ReactElement {
-  const peakFlux = selectValue(() => formatQuantity(computePeakFlux(store.sampledState.parameters), 'Wb'));
+  const peakFlux = selectValue(() =>
+    formatQuantity(computePeakFlux(store.textStates.labels.parameters), 'Wb'),
+  );
   if (useViewport().isPresenting) {
     return <MathLabel x={CENTER_X} y={ROW_Y.fluxValue} source="Φ" color="flux" />;
   }
@@ -87,7 +89,7 @@ const FluxLabel = observer(function FluxLabel({ store }: Pick<TransformerProps, 
 
 const Badges = observer(function Badges({ store, translate }: TransformerProps): ReactElement {
   const { kind, factor } = selectValue(() => {
-    const { parameters } = store.sampledState;
+    const { parameters } = store.textStates.labels;
     return {
       kind: classifyTransformer(parameters),
       factor: formatNumber(computeSlowdownFactor(parameters.frequency, store.speed)),

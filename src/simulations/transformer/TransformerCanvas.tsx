@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -70,13 +71,18 @@ function getWindingGeometry(store: StoreProps['store'], windingName: WindingName
   return winding.geometry;
 }
 
+/** Renders the calling `observer` only when the winding's turn count changes. */
+function selectWindingGeometry(store: StoreProps['store'], windingName: WindingName): WindingGeometry {
+  return computed(() => getWindingGeometry(store, windingName)).get();
+}
+
 const FarWinding = observer(function FarWinding({ store, windingName }: WindingProps): ReactElement {
-  const { coil, wireWidth } = getWindingGeometry(store, windingName);
+  const { coil, wireWidth } = selectWindingGeometry(store, windingName);
   return <Coil {...coil} wireWidth={wireWidth} half="far" />;
 });
 
 const NearWinding = observer(function NearWinding({ store, windingName }: WindingProps): ReactElement {
-  const { coil, wireWidth, route } = getWindingGeometry(store, windingName);
+  const { coil, wireWidth, route } = selectWindingGeometry(store, windingName);
   return (
     <>
       <Wire route={route} width={3} />

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
@@ -20,7 +20,6 @@ import {
   WINDING_NAMES,
   type WindingName,
 } from './model';
-import type { TransformerParameters } from './parameters';
 import type { TransformerProps } from './types';
 import { createWaveforms, type Waveform } from './waveforms';
 
@@ -31,13 +30,13 @@ const CURSOR_DOT_RADIUS = 3.5;
 const PANE_HEIGHTS = { voltage: 92, flux: 44 };
 const SWATCH_SIZE = { width: 23, height: 4 };
 
-interface OverlayProps {
-  readonly parameters: TransformerParameters;
+interface OverlayProps extends Pick<TransformerProps, 'store'> {
   readonly voltagePlot: Plot;
   readonly fluxPlot: Plot | undefined;
 }
 
-function Traces({ parameters, voltagePlot, fluxPlot }: OverlayProps): ReactElement {
+const Traces = observer(function Traces({ store, voltagePlot, fluxPlot }: OverlayProps): ReactElement {
+  const { parameters } = store;
   const waveforms = createWaveforms(parameters);
   const duration = voltagePlot.xAxis.maximum;
   const sampleCount = BASE_SAMPLE_COUNT + Math.ceil(SAMPLES_PER_CYCLE * duration * parameters.frequency);
@@ -57,15 +56,11 @@ function Traces({ parameters, voltagePlot, fluxPlot }: OverlayProps): ReactEleme
       )}
     </>
   );
-}
+});
 
 /** The instant that the canvas shows. The line and its dots are one path, so that a frame changes one node. */
-const Cursor = observer(function Cursor({
-  store,
-  parameters,
-  voltagePlot,
-  fluxPlot,
-}: OverlayProps & Pick<TransformerProps, 'store'>): ReactElement {
+const Cursor = observer(function Cursor({ store, voltagePlot, fluxPlot }: OverlayProps): ReactElement {
+  const { parameters } = store;
   const palette = usePalette();
   const waveforms = createWaveforms(parameters);
   const time = computeCursorTime(store.model.phase, parameters.frequency, voltagePlot.xAxis.maximum);
@@ -86,24 +81,30 @@ const Cursor = observer(function Cursor({
   );
 });
 
+const Swatch = memo(function Swatch({ windingName }: { readonly windingName: WindingName }): ReactElement {
+  return (
+    <Svg {...SWATCH_SIZE}>
+      <Path
+        d={`M0 ${SWATCH_SIZE.height / 2}h${SWATCH_SIZE.width}`}
+        stroke={usePalette().voltage}
+        strokeWidth={2}
+        strokeDasharray={windingName === 'primary' ? PRIMARY_DASHES : undefined}
+      />
+    </Svg>
+  );
+});
+
 const LegendEntry = observer(function LegendEntry({
   store,
   translate,
   windingName,
 }: TransformerProps & { readonly windingName: WindingName }): ReactElement {
   const peak = selectValue(() =>
-    formatQuantity(computePeakVoltage(computeWindings(store.sampledState.parameters)[windingName]), 'V'),
+    formatQuantity(computePeakVoltage(computeWindings(store.textStates.labels.parameters)[windingName]), 'V'),
   );
   return (
     <View style={styles.legendEntry}>
-      <Svg {...SWATCH_SIZE}>
-        <Path
-          d={`M0 ${SWATCH_SIZE.height / 2}h${SWATCH_SIZE.width}`}
-          stroke={usePalette().voltage}
-          strokeWidth={2}
-          strokeDasharray={windingName === 'primary' ? PRIMARY_DASHES : undefined}
-        />
-      </Svg>
+      <Swatch windingName={windingName} />
       <AppText variant="caption" color="voltage">
         {translate(`graph.${windingName}`, { peak })}
       </AppText>
@@ -111,8 +112,8 @@ const LegendEntry = observer(function LegendEntry({
   );
 });
 
-function useSymmetricAxis(peak: number, unit: string): Axis {
-  const limit = useAxisLimit(peak);
+function useSymmetricAxis(getPeak: () => number, unit: string): Axis {
+  const limit = useAxisLimit(getPeak);
   return createAxis({ minimum: -limit, maximum: limit, unit });
 }
 
@@ -122,32 +123,34 @@ export const TransformerGraph = observer(function TransformerGraph({
   ...props
 }: TransformerProps & { readonly hasFluxPane?: boolean }): ReactElement {
   const { store, translate } = props;
-  const { parameters } = store;
-  const peakVoltages = Object.values(computeWindings(parameters)).map(computePeakVoltage);
-  const voltageAxis = useSymmetricAxis(Math.max(...peakVoltages), 'V');
-  const fluxAxis = useSymmetricAxis(computePeakFlux(parameters), 'Wb');
-  const duration = useAxisLimit(1 / parameters.frequency);
+  const getPeakVoltages = (): number[] =>
+    Object.values(computeWindings(store.parameters)).map(computePeakVoltage);
+  const voltageAxis = useSymmetricAxis(() => Math.max(...getPeakVoltages()), 'V');
+  const fluxAxis = useSymmetricAxis(() => computePeakFlux(store.parameters), 'Wb');
+  const duration = useAxisLimit(() => 1 / store.parameters.frequency);
   const kind = hasFluxPane ? 'withFlux' : 'voltageOnly';
   return (
     <Graph
-      title={translate(`graph.${kind}.title`, { voltageUnit: voltageAxis.unit, fluxUnit: fluxAxis.unit })}
+      store={store}
+      getTitle={() =>
+        translate(`graph.${kind}.title`, { voltageUnit: voltageAxis.unit, fluxUnit: fluxAxis.unit })
+      }
       headerAccessory={
         <View style={styles.legend}>
           <LegendEntry {...props} windingName="primary" />
           <LegendEntry {...props} windingName="secondary" />
         </View>
       }
-      accessibilityLabel={translate(`graph.${kind}.description`)}
+      getDescription={() => translate(`graph.${kind}.description`)}
       xAxis={createAxis({ maximum: duration, unit: 's', intervalCount: 4, labelsUnit: true })}
       panes={[
         { yAxis: voltageAxis, height: PANE_HEIGHTS.voltage },
         ...(hasFluxPane ? [{ yAxis: fluxAxis, height: PANE_HEIGHTS.flux }] : []),
       ]}
-      isChanging={store.isGestureActive}
       renderOverlay={([voltagePlot, fluxPlot]) => (
         <>
-          <Traces parameters={parameters} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
-          <Cursor store={store} parameters={parameters} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
+          <Traces store={store} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
+          <Cursor store={store} voltagePlot={voltagePlot} fluxPlot={fluxPlot} />
         </>
       )}
     />

@@ -6,7 +6,7 @@ import type { ColorName } from '../../types/palette';
 import { classifyTransformer, computePeakFlux, computeWindings } from './model';
 import type { TransformerStrings } from './strings/en';
 import { TransformerGraph } from './TransformerGraph';
-import type { TransformerProps } from './types';
+import type { TransformerProps, TransformerState } from './types';
 
 type ReadoutName = keyof TransformerStrings['readouts'];
 
@@ -22,8 +22,11 @@ const DETAIL_READOUT_NAMES: readonly ReadoutName[] = [
   'peakFlux',
 ];
 
-function getReadouts({ store, translate }: TransformerProps, names: readonly ReadoutName[]): Readout[] {
-  const { parameters } = store.sampledState;
+function getReadouts(
+  { parameters }: TransformerState,
+  translate: TransformerProps['translate'],
+  names: readonly ReadoutName[],
+): Readout[] {
   const { primary, secondary } = computeWindings(parameters);
   const values: Record<ReadoutName, QuantityText & { color?: ColorName }> = {
     secondaryVoltage: { ...splitQuantity(secondary.voltage, 'V'), color: 'voltage' },
@@ -43,10 +46,17 @@ function getReadouts({ store, translate }: TransformerProps, names: readonly Rea
 export function TransformerPanel(props: TransformerProps): ReactElement {
   return (
     <>
-      <ReadoutGrid getReadouts={() => getReadouts(props, MAIN_READOUT_NAMES)} />
+      <ReadoutGrid
+        store={props.store}
+        getReadouts={(state) => getReadouts(state, props.translate, MAIN_READOUT_NAMES)}
+      />
       <SliderCard store={props.store} />
       <TransformerGraph {...props} hasFluxPane />
-      <ReadoutGrid getReadouts={() => getReadouts(props, DETAIL_READOUT_NAMES)} maximumColumnCount={2} />
+      <ReadoutGrid
+        store={props.store}
+        getReadouts={(state) => getReadouts(state, props.translate, DETAIL_READOUT_NAMES)}
+        maximumColumnCount={2}
+      />
     </>
   );
 }

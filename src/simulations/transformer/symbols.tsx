@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId, useMemo } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createIndices } from '../../physics/scalars';
 import { usePalette, useTheme } from '../../theme/theme';
@@ -45,18 +45,14 @@ export const IronCore = memo(function IronCore(): ReactElement {
 /** Evenly spaced closed lines in the core. */
 export function FluxLines(props: { readonly lineCount: number; readonly opacity: number }): ReactElement {
   const { lineCount, opacity } = props;
-  const loops = createIndices(lineCount).map((index) =>
-    createCoreLoopPath((LIMB_WIDTH * (index + 1)) / (lineCount + 1)),
+  const path = useMemo(
+    () =>
+      createIndices(lineCount)
+        .map((index) => createCoreLoopPath((LIMB_WIDTH * (index + 1)) / (lineCount + 1)))
+        .join(''),
+    [lineCount],
   );
-  return (
-    <Path
-      d={loops.join('')}
-      fill="none"
-      stroke={usePalette().flux}
-      strokeWidth={1.4}
-      strokeOpacity={opacity}
-    />
-  );
+  return <Path d={path} fill="none" stroke={usePalette().flux} strokeWidth={1.4} strokeOpacity={opacity} />;
 }
 
 export function FluxArrowheads({ arrowheads }: { readonly arrowheads: readonly Arrowhead[] }): ReactElement {

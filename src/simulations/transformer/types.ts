@@ -1,8 +1,9 @@
-import type { SimulationContext, SimulationViewProps } from '../../types/simulation';
+import type { SimulationContext, SimulationState, SimulationViewProps } from '../../types/simulation';
 import type { TransformerModel } from './model';
 import type { TransformerParameters } from './parameters';
 import type { TransformerStrings } from './strings/en';
 
+export type TransformerState = SimulationState<TransformerParameters, TransformerModel>;
 export type TransformerProps = SimulationViewProps<
   TransformerParameters,
   TransformerModel,

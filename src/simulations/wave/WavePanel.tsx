@@ -9,10 +9,9 @@ import { type Readout, ReadoutGrid } from '../../components/ReadoutGrid';
 import { formatNumber, splitQuantity } from '../../i18n/formatQuantity';
 import { selectValue } from '../../stores/selectValue';
 import { computeIntensity, computePeriod, computeWaveSpeed } from './model';
-import type { WaveProps } from './types';
+import type { WaveProps, WaveState } from './types';
 
-function getReadouts({ store, translate }: WaveProps): Readout[] {
-  const { parameters } = store.sampledState;
+function getReadouts({ parameters }: WaveState, translate: WaveProps['translate']): Readout[] {
   return [
     {
       name: 'waveSpeed',
@@ -37,7 +36,12 @@ function getReadouts({ store, translate }: WaveProps): Readout[] {
 
 /** The formula above these tiles already gives the speed. */
 export function WavePresentationPanel(props: WaveProps): ReactElement {
-  return <ReadoutGrid getReadouts={() => getReadouts(props).filter(({ name }) => name !== 'waveSpeed')} />;
+  return (
+    <ReadoutGrid
+      store={props.store}
+      getReadouts={(state) => getReadouts(state, props.translate).filter(({ name }) => name !== 'waveSpeed')}
+    />
+  );
 }
 
 const CouplingCaption = observer(function CouplingCaption({ store, translate }: WaveProps): ReactElement {
@@ -61,7 +65,7 @@ export function WavePanel(props: WaveProps): ReactElement {
         <ParameterToggle store={store} name="isVacuum" icon={Link} />
       </ChipRow>
       <CouplingCaption {...props} />
-      <ReadoutGrid getReadouts={() => getReadouts(props)} />
+      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
     </>
   );
 }
