@@ -1,4 +1,3 @@
-import { untracked } from 'mobx';
 import { useState } from 'react';
 import { chooseUnitPrefix, formatNumber, getDecimalExponent } from '../../i18n/formatQuantity';
 import { createIndices, interpolateLinearly, removeRoundingError } from '../../physics/scalars';
@@ -35,17 +34,22 @@ export function holdAxisLimit(limit: number, peak: number): number {
   return fits || peak === 0 ? limit : roundUpAxisLimit(peak);
 }
 
+/** Returns a function from the present peak to the limit, which remembers the limit between its calls. */
+function createLimitUpdater(holdLimit: typeof holdAxisLimit): (peak: number) => number {
+  let limit: number | undefined;
+  return (peak) => {
+    limit = holdLimit(limit ?? roundUpAxisLimit(peak), peak);
+    return limit;
+  };
+}
+
 /**
  * Returns a round axis limit for data whose largest magnitude is `getPeak()`, held across renders. The calling
  * `observer` renders only when the limit changes.
  */
 export function useAxisLimit(getPeak: () => number, holdLimit: typeof holdAxisLimit = holdAxisLimit): number {
-  const [previousLimit, setPreviousLimit] = useState(() => untracked(() => roundUpAxisLimit(getPeak())));
-  const limit = selectValue(() => holdLimit(previousLimit, getPeak()));
-  if (limit !== previousLimit) {
-    setPreviousLimit(limit);
-  }
-  return limit;
+  const [updateLimit] = useState(() => createLimitUpdater(holdLimit));
+  return selectValue(() => updateLimit(getPeak()));
 }
 
 interface AxisOptions {

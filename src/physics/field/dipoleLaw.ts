@@ -24,8 +24,8 @@ const SEED_OFFSETS = createIndices(LINE_COUNT).map((index) => {
   return { along: Math.sqrt(radius ** 2 - across ** 2), across };
 });
 
-// The loop below is the renderer's hot path. Without a JIT, an iterator or a global lookup costs as much as
-// the arithmetic, and Metro turns each use of an imported name into a call of `require`.
+// The loop below is the renderer's hot path. Without a JIT, an iterator, a global lookup or an
+// imported name, which is a property of its module, costs as much as the arithmetic.
 const { sqrt } = Math;
 const MINIMUM_DISTANCE_SQUARED = MINIMUM_DISTANCE ** 2;
 

@@ -11,15 +11,18 @@ import { usePalette } from '../../theme/theme';
 const SPACING = CANVAS_SIDE / 14;
 const [HALF_LENGTH, HALF_WIDTH] = [10 * PATH_SCALE, 3 * PATH_SCALE];
 
+const { round, sqrt } = Math;
+const { sampleField } = DIPOLE_LAW;
+
 /** Returns the centers of the cells that cover an interval. The cells are aligned with the square canvas. */
 function listCellCenters(start: number, length: number): number[] {
-  const firstIndex = Math.round(start / SPACING);
-  const count = Math.round((start + length) / SPACING) - firstIndex;
+  const firstIndex = round(start / SPACING);
+  const count = round((start + length) / SPACING) - firstIndex;
   return createIndices(count).map((index) => (firstIndex + index + 0.5) * SPACING);
 }
 
 /** Small compass needles, whose red halves point along B, as two nodes. */
-export function NeedleGrid({ scene }: OverlayProps<Dipole>): ReactElement {
+export function NeedleGrid({ scene: { sources } }: OverlayProps<Dipole>): ReactElement {
   const palette = usePalette();
   const { visibleBounds } = useViewport();
   const columnXs = listCellCenters(visibleBounds.x, visibleBounds.width);
@@ -27,16 +30,18 @@ export function NeedleGrid({ scene }: OverlayProps<Dipole>): ReactElement {
   let southPath = '';
   for (const y of listCellCenters(visibleBounds.y, visibleBounds.height)) {
     for (const x of columnXs) {
-      const field = DIPOLE_LAW.sampleField(scene.sources, x, y);
-      const strength = Math.hypot(field.x, field.y);
+      const field = sampleField(sources, x, y);
+      const strength = sqrt(field.x * field.x + field.y * field.y);
       if (strength > 0) {
-        const tipX = Math.round((HALF_LENGTH * field.x) / strength);
-        const tipY = Math.round((HALF_LENGTH * field.y) / strength);
-        const sideX = Math.round((-HALF_WIDTH * field.y) / strength);
-        const sideY = Math.round((HALF_WIDTH * field.x) / strength);
-        const base = `M${Math.round(x * PATH_SCALE) + sideX} ${Math.round(y * PATH_SCALE) + sideY}l${-2 * sideX} ${-2 * sideY}`;
-        northPath += `${base} ${sideX + tipX} ${sideY + tipY}z`;
-        southPath += `${base} ${sideX - tipX} ${sideY - tipY}z`;
+        const directionX = field.x / strength;
+        const directionY = field.y / strength;
+        const tipX = round(HALF_LENGTH * directionX);
+        const tipY = round(HALF_LENGTH * directionY);
+        const sideX = round(-HALF_WIDTH * directionY);
+        const sideY = round(HALF_WIDTH * directionX);
+        const base = `M${round(x * PATH_SCALE) + sideX} ${round(y * PATH_SCALE) + sideY}l${-2 * sideX} ${-2 * sideY} `;
+        northPath += `${base}${sideX + tipX} ${sideY + tipY}z`;
+        southPath += `${base}${sideX - tipX} ${sideY - tipY}z`;
       }
     }
   }

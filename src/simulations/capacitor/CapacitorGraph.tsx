@@ -1,15 +1,15 @@
 import { computed } from 'mobx';
-import { observer, useLocalObservable } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useEffect, useState } from 'react';
 import { createAxis, useAxisLimit } from '../../components/graph/axes';
 import { Graph } from '../../components/graph/Graph';
 import type { GraphCurve } from '../../components/graph/GraphCurves';
 import type { Plot } from '../../components/graph/plot';
 import { createIndices } from '../../physics/scalars';
 import { selectValue } from '../../stores/selectValue';
-import { getTimeScale, snapCursor } from './cursor';
 import { CursorMarker, PaneValues, TimeConstantMarker } from './GraphAnnotations';
-import { createPaneCurves, type GraphCursor, PANES } from './graphPanes';
+import { GraphCursor } from './GraphCursor';
+import { createPaneCurves, PANES } from './graphPanes';
 import { GraphTime } from './GraphTime';
 import { LivePoints, RecordedTraces } from './GraphTraces';
 import { getReferenceSegment } from './model';
@@ -22,15 +22,6 @@ import { useHeldScale } from './useHeldScale';
 const AXIS_TIME_CONSTANT_COUNT = 5;
 const CURVE_INTERVAL_COUNT = 60;
 
-function createCursor(): GraphCursor {
-  return {
-    seconds: undefined,
-    moveTo(seconds) {
-      this.seconds = seconds;
-    },
-  };
-}
-
 function getReferenceCurves(store: CapacitorProps['store'], plots: readonly Plot[]): GraphCurve[] {
   const segment = selectValue(() => getReferenceSegment(store));
   const intervalSeconds = plots[0].xAxis.maximum / CURVE_INTERVAL_COUNT;
@@ -42,20 +33,13 @@ function getReferenceCurves(store: CapacitorProps['store'], plots: readonly Plot
 
 export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorProps): ReactElement {
   const { store, translate } = props;
-  const axisSeconds = useHeldScale(() => AXIS_TIME_CONSTANT_COUNT * computeTimeConstant(store.parameters));
-
-  const cursor = useLocalObservable(createCursor);
-  // A screen reader leaves the cursor on, and its time may not be on a new axis.
-  useEffect(() => cursor.moveTo(undefined), [cursor, axisSeconds]);
-  const moveCursor = useCallback(
-    (fraction: number | undefined) =>
-      cursor.moveTo(
-        fraction === undefined
-          ? undefined
-          : snapCursor(fraction * axisSeconds, getTimeScale(store, axisSeconds)),
-      ),
-    [cursor, store, axisSeconds],
+  // All four axes follow the labels' sample, so that during a drag they change in the same frame.
+  const axisSeconds = useHeldScale(
+    () => AXIS_TIME_CONSTANT_COUNT * computeTimeConstant(store.textStates.labels.parameters),
   );
+
+  const [cursor] = useState(() => new GraphCursor(store));
+  useEffect(() => cursor.setAxis(axisSeconds), [cursor, axisSeconds]);
 
   const peaks = computed(() => computePeaks(store.textStates.labels, axisSeconds));
   const limits = {
@@ -78,12 +62,12 @@ export const CapacitorGraph = observer(function CapacitorGraph(props: CapacitorP
     <Graph
       store={store}
       getTitle={() => translate('graph.title', { chargeUnit, currentUnit, voltageUnit })}
-      headerAccessory={<GraphTime {...props} axisSeconds={axisSeconds} cursor={cursor} />}
+      headerAccessory={<GraphTime {...props} cursor={cursor} />}
       getDescription={() => translate('graph.description')}
       xAxis={createAxis({ maximum: axisSeconds, unit: 's', intervalCount: 5, labelsUnit: true })}
       panes={panes}
       getCurves={(plots) => getReferenceCurves(store, plots)}
-      onCursorChange={moveCursor}
+      onCursorChange={cursor.moveToFraction}
       renderOverlay={(plots) => (
         <>
           <RecordedTraces store={store} plots={plots} />

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { useMinimumFontSize } from '../../components/layoutContexts';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { selectValue } from '../../stores/selectValue';
-import { countTimeConstants, decrementCursor, getTimeScale, incrementCursor, type TimeScale } from './cursor';
+import { countTimeConstants } from './cursor';
 import { formatSample, formatSeconds } from './formulas';
 import type { CursorProps } from './graphPanes';
 import { computeTimeConstant } from './segment';
@@ -30,10 +30,8 @@ const LiveTime = observer(function LiveTime({ store }: CapacitorStoreProps): Rea
 });
 
 /** The time that the graphs' values refer to. A screen reader adjusts it to move the cursor by τ. */
-export const GraphTime = observer(function GraphTime(
-  props: CapacitorProps & CursorProps & Pick<TimeScale, 'axisSeconds'>,
-): ReactElement {
-  const { store, translate, cursor, axisSeconds } = props;
+export const GraphTime = observer(function GraphTime(props: CapacitorProps & CursorProps): ReactElement {
+  const { store, translate, cursor } = props;
   const { seconds } = cursor;
   const reading = selectValue(() =>
     seconds === undefined
@@ -44,16 +42,11 @@ export const GraphTime = observer(function GraphTime(
         },
   );
 
-  function moveCursor(direction: 1 | -1): void {
-    const getNextSeconds = direction === 1 ? incrementCursor : decrementCursor;
-    cursor.moveTo(getNextSeconds(seconds, getTimeScale(store, axisSeconds)));
-  }
-
   return (
     <Adjustable
       label={translate('graph.cursor')}
       valueText={reading ? translate('graph.cursorValue', reading) : translate('graph.cursorOff')}
-      onAdjust={moveCursor}
+      onAdjust={cursor.moveByTimeConstant}
       testID="graph-time"
       style={[styles.container, { minWidth: MINIMUM_WIDTH * useMinimumFontSize() }]}
     >

@@ -14,17 +14,20 @@ import { useHeldScale } from './useHeldScale';
 /** The capacitor voltage at which the plates have 63% of their full color. */
 const TINT_VOLTAGE = 0.4;
 
-interface SignProps extends CapacitorProps {
-  /** In coulombs. */
-  readonly chargePerSign: number;
-}
-
 function selectPlateWidth({ store }: CapacitorStoreProps): number {
   return selectValue(() => computePlateWidth(store.parameters.capacitance));
 }
 
+/** Each sign stands for a held charge, in coulombs, so the signs stay when V₀ or C changes and Q does not. */
+function useChargePerSign({ store }: CapacitorStoreProps): number {
+  return useHeldScale(() => {
+    const { capacitance, sourceVoltage } = store.parameters;
+    return Math.max(capacitance * sourceVoltage, store.model.segmentStartCharge) / SIGNS_PER_ROW;
+  });
+}
+
 /** The count is limited to two rows, since the sampled charge can predate `chargePerSign` during a drag. */
-function countSigns({ store, chargePerSign }: SignProps): number {
+function countSigns({ store }: CapacitorStoreProps, chargePerSign: number): number {
   return Math.min(
     2 * SIGNS_PER_ROW,
     Math.round(getLiveSample(store.textStates.labels).charge / chargePerSign),
@@ -40,14 +43,21 @@ const LiveTint = observer(function LiveTint(props: CapacitorStoreProps): ReactEl
   return <PlateTint width={selectPlateWidth(props)} intensity={intensity} />;
 });
 
-const LiveCharges = observer(function LiveCharges(props: SignProps): ReactElement {
-  return <PlateCharges width={selectPlateWidth(props)} signCount={selectValue(() => countSigns(props))} />;
+const LiveCharges = observer(function LiveCharges(props: CapacitorStoreProps): ReactElement {
+  const chargePerSign = useChargePerSign(props);
+  return (
+    <PlateCharges
+      width={selectPlateWidth(props)}
+      signCount={selectValue(() => countSigns(props, chargePerSign))}
+    />
+  );
 });
 
-const PlateLabels = observer(function PlateLabels(props: SignProps): ReactElement {
-  const { translate, chargePerSign } = props;
+const PlateLabels = observer(function PlateLabels(props: CapacitorProps): ReactElement {
+  const { translate } = props;
+  const chargePerSign = useChargePerSign(props);
   const width = selectPlateWidth(props);
-  const hasField = selectValue(() => countSigns(props) > 0);
+  const hasField = selectValue(() => countSigns(props, chargePerSign) > 0);
   const { x, y } = CAPACITOR_CENTER;
   return (
     <>
@@ -63,26 +73,21 @@ const PlateLabels = observer(function PlateLabels(props: SignProps): ReactElemen
   );
 });
 
-/** Each sign stands for a held amount of charge, so the signs stay when V₀ or C changes and Q does not. */
-export const LiveCapacitor = observer(function LiveCapacitor(props: CapacitorProps): ReactElement {
+export function LiveCapacitor(props: CapacitorProps): ReactElement {
   const { store } = props;
   const { isPresenting } = useViewport();
-  const chargePerSign = useHeldScale(() => {
-    const { capacitance, sourceVoltage } = store.parameters;
-    return Math.max(capacitance * sourceVoltage, store.model.segmentStartCharge) / SIGNS_PER_ROW;
-  });
   return (
     <>
       <CanvasLayer bounds={PLATE_BOUNDS}>
         <LivePlates store={store} />
         <LiveTint store={store} />
-        <LiveCharges {...props} chargePerSign={chargePerSign} />
+        <LiveCharges store={store} />
       </CanvasLayer>
       {!isPresenting && (
         <CanvasLayer>
-          <PlateLabels {...props} chargePerSign={chargePerSign} />
+          <PlateLabels {...props} />
         </CanvasLayer>
       )}
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
-import { Fragment, memo, type ReactElement, useId } from 'react';
-import { Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { memo, type ReactElement, useId } from 'react';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createArrowPath, createPolylinePath, createSignPath } from '../../drawing/paths';
 import { VerticalGradient } from '../../drawing/VerticalGradient';
 import { computeLogarithmicFraction, createIndices, interpolateLinearly } from '../../physics/scalars';
@@ -27,6 +27,9 @@ const GAP_BOTTOM = CAPACITOR_CENTER.y + PLATE_GAP / 2;
 const UPPER_PLATE_TOP = GAP_TOP - PLATE_THICKNESS;
 const FAR_EDGE_TOP = UPPER_PLATE_TOP - PLATE_DEPTH;
 const LOWER_PLATE_BOTTOM = GAP_BOTTOM + PLATE_THICKNESS;
+const PLATE_TOPS = [UPPER_PLATE_TOP, GAP_BOTTOM];
+/** The ellipse where the wire meets the upper plate. */
+const TERMINAL_PATH = `M${UPPER_TERMINAL.x - 7} ${UPPER_TERMINAL.y}a7 2.8 0 0 1 14 0a7 2.8 0 0 1 -14 0`;
 
 interface PlatesProps {
   readonly width: number;
@@ -36,7 +39,8 @@ interface PlatesProps {
 export function computePlateWidth(capacitance: number): number {
   const { minimum, maximum } = PARAMETERS.capacitance;
   const fraction = computeLogarithmicFraction(capacitance, minimum, maximum);
-  return interpolateLinearly(MINIMUM_PLATE_WIDTH, MAXIMUM_PLATE_WIDTH, fraction);
+  // Whole units are shorter in path text.
+  return Math.round(interpolateLinearly(MINIMUM_PLATE_WIDTH, MAXIMUM_PLATE_WIDTH, fraction));
 }
 
 /** Returns the x of `count` items that are spread evenly across a plate. */
@@ -71,16 +75,14 @@ export const Plates = memo(function Plates({ width }: PlatesProps): ReactElement
   const palette = usePalette();
   const faceGradientId = useId();
   const left = CAPACITOR_CENTER.x - width / 2;
+  const frontFaces = PLATE_TOPS.map((top) => `M${left} ${top}h${width}v${PLATE_THICKNESS}h${-width}Z`);
   return (
     <>
       <VerticalGradient id={faceGradientId} topColor={palette.wire} topOpacity={0.3} bottomOpacity={0.7} />
-      {[UPPER_PLATE_TOP, GAP_BOTTOM].map((top) => (
-        <Fragment key={top}>
-          <Path d={createUpperFacePath(width, top)} fill={`url(#${faceGradientId})`} />
-          <Rect x={left} y={top} width={width} height={PLATE_THICKNESS} fill={palette.wire} />
-        </Fragment>
+      {PLATE_TOPS.map((top) => (
+        <Path key={top} d={createUpperFacePath(width, top)} fill={`url(#${faceGradientId})`} />
       ))}
-      <Ellipse cx={UPPER_TERMINAL.x} cy={UPPER_TERMINAL.y} rx={7} ry={2.8} fill={palette.wire} />
+      <Path d={frontFaces.join('') + TERMINAL_PATH} fill={palette.wire} />
     </>
   );
 });

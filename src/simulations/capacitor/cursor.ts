@@ -1,6 +1,4 @@
 import { removeRoundingError } from '../../physics/scalars';
-import type { CapacitorState } from './model';
-import { computeTimeConstant } from './segment';
 
 /** The cursor snaps within this fraction of the time axis: about 8 pt on a phone. */
 const SNAP_AXIS_FRACTION = 0.028;
@@ -10,10 +8,6 @@ const SNAP_TIME_CONSTANT_FRACTION = 0.25;
 export interface TimeScale {
   readonly timeConstant: number;
   readonly axisSeconds: number;
-}
-
-export function getTimeScale({ parameters }: CapacitorState, axisSeconds: number): TimeScale {
-  return { timeConstant: computeTimeConstant(parameters), axisSeconds };
 }
 
 /** Returns `seconds` in units of τ. A snapped time gives an exact integer. */

@@ -1,5 +1,6 @@
 import type { GraphCurve } from '../../components/graph/GraphCurves';
 import type { Plot } from '../../components/graph/plot';
+import type { GraphCursor } from './GraphCursor';
 import type { Sample } from './segment';
 import type { CapacitorStoreProps } from './types';
 
@@ -22,13 +23,6 @@ export function createPaneCurves(plots: readonly Plot[], samples: readonly Sampl
 export interface OverlayProps extends CapacitorStoreProps {
   /** One for each of `PANES`. */
   readonly plots: readonly Plot[];
-}
-
-/** Observable, so that moving it renders only the components that read it. */
-export interface GraphCursor {
-  /** The time that the graphs are read at, or undefined while they show the live values. */
-  seconds: number | undefined;
-  moveTo(seconds: number | undefined): void;
 }
 
 export interface CursorProps {
