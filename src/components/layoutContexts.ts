@@ -9,8 +9,8 @@ export const CardWidthContext = createContext(0);
 /** Presentation mode raises this. */
 export const MinimumFontSizeContext = createContext(MINIMUM_FONT_SIZE);
 
-/** The least total height of a graph's panes. Presentation mode raises this on a tablet. */
-export const MinimumPlotHeightContext = createContext(0);
+/** True in presentation mode, where a graph grows or shrinks to the height that the panel has left. */
+export const GraphFillsPanelContext = createContext(false);
 
 export function useCardWidth(): number {
   return useContext(CardWidthContext);

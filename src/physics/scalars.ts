@@ -2,6 +2,10 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 /** Returns `value` modulo `period`, in [0, period) also for a negative `value`. */
 export function wrapToPeriod(value: number, period: number): number {
   return ((value % period) + period) % period;

@@ -79,7 +79,7 @@ test('text is sampled ten times a second', () => {
 
   for (let frame = 0; frame < 60; frame++) {
     store.advanceFrame(1 / 60);
-    samples.add(store.textStates.getReadoutState(0).elapsedSeconds);
+    samples.add(store.textStates.labels.elapsedSeconds);
   }
 
   samples.delete(0);

@@ -36,10 +36,12 @@ test.each([false, true])('visible text changes ten times a second (gesture: %s)'
   expect(series.map(countChanges)).toEqual(series.map(() => 10));
 });
 
-test('without a gesture, all readouts always show the same instant', () => {
+test('without a gesture, all visible text always shows the same instant', () => {
   const frames = recordFrames({ frameCount: 60 });
 
-  expect(frames.filter(({ tiles }) => new Set(tiles).size > 1)).toEqual([]);
+  expect(
+    frames.filter(({ formula, labels, tiles }) => new Set([formula, labels, ...tiles]).size > 1),
+  ).toEqual([]);
 });
 
 test('a frame of a gesture changes at most two of seven readouts', () => {

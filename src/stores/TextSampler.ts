@@ -12,8 +12,8 @@ type StateBox = IObservableValue<SimulationState>;
 type Stage = readonly StateBox[];
 
 /**
- * Samples the state ten times a second for text. All text together takes too long to render in one frame, so a
- * sample is published in stages, one a frame. Call its methods inside a MobX action.
+ * Samples the state ten times a second for text. A sample is published in stages, one a frame.
+ * Call its methods inside a MobX action.
  */
 export class TextSampler implements TextStates {
   private readonly boxes: Readonly<Record<'formula' | 'labels' | 'speech', StateBox>>;
@@ -63,12 +63,13 @@ export class TextSampler implements TextStates {
     this.secondsSinceSample = 0;
   }
 
+  /** All visible text changes together, so that two displays of one quantity agree in every frame. */
   private createSteadyStages(): Stage[] {
     const { formula, labels, speech } = this.boxes;
-    return [this.readoutGroups, [formula], [labels], [speech]];
+    return [[formula, labels, ...this.readoutGroups], [speech]];
   }
 
-  /** A gesture's frames have less time to spare, so the readouts take turns, and speech waits for the release. */
+  /** A gesture's frames have no time for all text at once, and speech waits for the release. */
   private createGestureStages(): Stage[] {
     const { formula, labels } = this.boxes;
     return [formula, labels, ...this.readoutGroups].map((box) => [box]);

@@ -33,7 +33,7 @@ function getGridLineYs(plots: readonly Plot[]): number[] {
   return plots.flatMap((plot) => plot.yAxis.ticks.map(({ value }) => projectY(plot, value)));
 }
 
-export function getEnclosingBounds(plots: readonly Plot[]): Rectangle {
+function getEnclosingBounds(plots: readonly Plot[]): Rectangle {
   const [first, last] = [plots[0].bounds, plots[plots.length - 1].bounds];
   return { ...first, height: last.y + last.height - first.y };
 }

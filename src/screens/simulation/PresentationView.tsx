@@ -1,19 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { MinimumFontSizeContext, MinimumPlotHeightContext } from '../../components/layoutContexts';
+import { GraphFillsPanelContext, MinimumFontSizeContext } from '../../components/layoutContexts';
 import { getSliderNames } from '../../components/parameters/SliderCard';
 import { useSimulationTranslate } from '../../i18n/localizationContext';
 import { useAppStores } from '../../stores/AppStores';
-import { PRESENTATION_FONT_SIZE, TABLET_MINIMUM_SIDE } from '../../theme/metrics';
+import { PRESENTATION_FONT_SIZE } from '../../theme/metrics';
 import { useAppNavigation } from '../routes';
 import { LiveFormula } from './LiveFormula';
 import { PresentationSlider } from './PresentationSlider';
 import { PresentationToolbar } from './PresentationToolbar';
 import type { SimulationStoreProps } from './simulationContext';
 import { SimulationLayout } from './SimulationLayout';
-
-const TABLET_PLOT_HEIGHT = 280;
 
 /** The projector layout: large text, one slider, and the display kept on. */
 export function PresentationView({
@@ -24,11 +21,9 @@ export function PresentationView({
   const translate = useSimulationTranslate(store.type);
   const navigation = useAppNavigation();
   const { PresentationPanel } = store.definition;
-  const frame = useSafeAreaFrame();
   const sliderNames = getSliderNames(store);
   const [sliderIndex, setSliderIndex] = useState(0);
   const chooseNextSlider = (): void => setSliderIndex((sliderIndex + 1) % sliderNames.length);
-  const isTablet = Math.min(frame.width, frame.height) >= TABLET_MINIMUM_SIDE;
 
   // The system's back action leaves presentation mode, not the simulation.
   usePreventRemove(true, onExit);
@@ -58,9 +53,9 @@ export function PresentationView({
         }
       >
         <LiveFormula store={store} />
-        <MinimumPlotHeightContext value={isTablet ? TABLET_PLOT_HEIGHT : 0}>
+        <GraphFillsPanelContext value>
           {PresentationPanel && <PresentationPanel store={store} translate={translate} />}
-        </MinimumPlotHeightContext>
+        </GraphFillsPanelContext>
       </SimulationLayout>
     </MinimumFontSizeContext>
   );

@@ -28,5 +28,5 @@ export function ScrollingPanel({
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  content: { gap: PANEL_GAP, paddingHorizontal: PANEL_PADDING },
+  content: { flexGrow: 1, gap: PANEL_GAP, paddingHorizontal: PANEL_PADDING },
 });
