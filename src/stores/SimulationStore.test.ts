@@ -85,3 +85,67 @@ test('text is sampled ten times a second', () => {
   samples.delete(0);
   expect(samples.size).toBe(10);
 });
+
+test('an edit during a gesture takes effect in the next frame', () => {
+  store.beginGesture();
+  store.setParameter('voltage', 6);
+  const voltageBeforeFrame = store.parameters.voltage;
+
+  store.advanceFrame(1 / 60);
+
+  expect([voltageBeforeFrame, store.parameters.voltage]).toEqual([12, 6]);
+});
+
+test('the frames of a gesture do not advance a paused simulation', () => {
+  store.setPaused(true);
+  store.beginGesture();
+  store.setParameter('voltage', 6);
+
+  store.advanceFrame(1 / 60);
+
+  expect([store.parameters.voltage, store.elapsedSeconds]).toEqual([6, 0]);
+});
+
+test('a paused simulation needs frames only during a gesture', () => {
+  store.setPaused(true);
+  store.beginGesture();
+  const neededFramesDuringGesture = store.needsFrames;
+
+  store.endGesture();
+
+  expect([neededFramesDuringGesture, store.needsFrames]).toEqual([true, false]);
+});
+
+test('an undo before the first frame of a gesture undoes that gesture, and not the edit before it', () => {
+  store.setParameter('resistance', 50);
+  store.beginGesture();
+  store.setParameter('voltage', 6);
+
+  store.undo();
+
+  expect(store.parameters).toMatchObject({ voltage: 12, resistance: 50 });
+});
+
+test('an undo of a reset restores an edit that was still waiting for its frame', () => {
+  store.beginGesture();
+  store.setParameter('voltage', 6);
+  store.reset();
+
+  store.undo();
+
+  expect(store.parameters.voltage).toBe(6);
+});
+
+test('all text agrees while a finger rests on a slider', () => {
+  store.beginGesture();
+  store.setParameter('voltage', 6);
+
+  // The last of these frames starts the third sample.
+  for (let frame = 0; frame < 18; frame++) {
+    store.advanceFrame(1 / 60);
+  }
+
+  const { textStates } = store;
+  const states = [textStates.formula, textStates.labels, textStates.getReadoutState(3)];
+  expect(states.map(({ elapsedSeconds }) => elapsedSeconds)).toEqual(states.map(() => expect.closeTo(0.3)));
+});

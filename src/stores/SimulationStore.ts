@@ -104,12 +104,13 @@ export class SimulationStore implements SimulationController {
 
   advanceFrame(realDeltaSeconds: number): void {
     this.budget.recordFrame(realDeltaSeconds);
+    const isDragged = this.pendingEdits.length > 0;
     this.applyPendingEdits();
     if (!this.isPaused && realDeltaSeconds > 0) {
       this.advanceModel(realDeltaSeconds * this.speed);
     }
     this.frameCount++;
-    this.textStates.advanceFrame(this.getState(), realDeltaSeconds, this.isGestureActive);
+    this.textStates.advanceFrame(this.getState(), realDeltaSeconds, isDragged);
   }
 
   stepForward(): void {

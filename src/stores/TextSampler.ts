@@ -20,6 +20,7 @@ export class TextSampler implements TextStates {
   private readonly readoutGroups: readonly StateBox[];
   private pendingStages: Stage[] = [];
   private secondsSinceSample = 0;
+  private isDraggedSinceSample = false;
 
   constructor(private sample: SimulationState) {
     const createBox = (): StateBox => observable.box(sample, { deep: false });
@@ -43,10 +44,15 @@ export class TextSampler implements TextStates {
     return this.readoutGroups[tileIndex % READOUT_GROUP_COUNT].get();
   }
 
-  advanceFrame(state: SimulationState, deltaSeconds: number, isGestureActive: boolean): void {
+  /** `isDragged` is true if a moving finger edited the state in this frame. */
+  advanceFrame(state: SimulationState, deltaSeconds: number, isDragged: boolean): void {
+    this.isDraggedSinceSample ||= isDragged;
     this.secondsSinceSample += deltaSeconds;
     if (this.secondsSinceSample >= SAMPLE_INTERVAL_SECONDS && this.pendingStages.length === 0) {
-      this.startSample(state, isGestureActive ? this.createGestureStages() : this.createSteadyStages());
+      this.startSample(
+        state,
+        this.isDraggedSinceSample ? this.createDragStages() : this.createSteadyStages(),
+      );
     }
     this.pendingStages.shift()?.forEach((box) => box.set(this.sample));
   }
@@ -61,6 +67,7 @@ export class TextSampler implements TextStates {
     this.sample = state;
     this.pendingStages = stages;
     this.secondsSinceSample = 0;
+    this.isDraggedSinceSample = false;
   }
 
   /** All visible text changes together, so that two displays of one quantity agree in every frame. */
@@ -69,8 +76,8 @@ export class TextSampler implements TextStates {
     return [[formula, labels, ...this.readoutGroups], [speech]];
   }
 
-  /** A gesture's frames have no time for all text at once, and speech waits for the release. */
-  private createGestureStages(): Stage[] {
+  /** The frames of a drag have no time for all text at once. Speech waits until the finger rests. */
+  private createDragStages(): Stage[] {
     const { formula, labels } = this.boxes;
     return [formula, labels, ...this.readoutGroups].map((box) => [box]);
   }
