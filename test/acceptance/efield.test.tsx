@@ -112,6 +112,20 @@ test('the lines follow a dragged charge while the clock is paused', async () => 
   expect(getSubpaths('field-lines').filter((points) => isNear(points[0], target))).toHaveLength(16);
 });
 
+test('a touch move and its frame are one commit', async () => {
+  const app = await launchElectricField();
+  await press('example-dipole');
+  const touch = await beginTouch(LEFT);
+  await touch.moveTo({ x: 0.2, y: 0.6 });
+  await advanceFrame();
+  const previousCommitCount = app.commitCount;
+
+  await touch.moveTo({ x: 0.2, y: 0.8 });
+  await advanceFrame();
+
+  expect(app.commitCount - previousCommitCount).toBe(1);
+});
+
 test('a cancelled drag is a complete undo step', async () => {
   await launchElectricField();
   await press('example-dipole');
