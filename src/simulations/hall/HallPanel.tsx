@@ -33,16 +33,31 @@ function getReadouts({ parameters }: HallState, translate: HallProps['translate'
   ];
 }
 
+function HallReadouts({ store, translate }: HallProps): ReactElement {
+  return (
+    <ReadoutGrid
+      store={store}
+      getReadouts={(state) => getReadouts(state, translate)}
+      maximumColumnCount={2}
+    />
+  );
+}
+
 export function HallPanel(props: HallProps): ReactElement {
   return (
     <>
       <HallChoices {...props} />
       <SliderCard store={props.store} />
-      <ReadoutGrid
-        store={props.store}
-        getReadouts={(state) => getReadouts(state, props.translate)}
-        maximumColumnCount={2}
-      />
+      <HallReadouts {...props} />
+    </>
+  );
+}
+
+export function HallPresentationPanel(props: HallProps): ReactElement {
+  return (
+    <>
+      <HallChoices {...props} />
+      <HallReadouts {...props} />
     </>
   );
 }

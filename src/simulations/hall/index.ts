@@ -6,8 +6,7 @@ import { describeState, getExplanation, QUESTIONS } from './explanation';
 import { getFormula } from './formulas';
 import { CANVAS_SIZE } from './geometry';
 import { HallCanvas } from './HallCanvas';
-import { HallChoices } from './HallChoices';
-import { HallPanel } from './HallPanel';
+import { HallPanel, HallPresentationPanel } from './HallPanel';
 import { HallThumbnail } from './HallThumbnail';
 import { type HallParameters, PARAMETERS } from './parameters';
 import { en, type HallStrings } from './strings/en';
@@ -27,7 +26,7 @@ export const hall = defineSimulation<HallParameters, HallModel, HallStrings>({
   canvasSize: CANVAS_SIZE,
   Canvas: HallCanvas,
   Panel: HallPanel,
-  PresentationPanel: HallChoices,
+  PresentationPanel: HallPresentationPanel,
   Thumbnail: HallThumbnail,
   getFormula,
   getExplanation,

@@ -1,6 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/Chip';
 import { ParameterToggle } from '../../components/parameters/ParameterToggle';
@@ -34,13 +34,27 @@ function getReadouts({ parameters }: WaveState, translate: WaveProps['translate'
   ];
 }
 
-/** The formula above these tiles already gives the speed. */
-export function WavePresentationPanel(props: WaveProps): ReactElement {
+function LayerToggles({ store, children }: PropsWithChildren<Pick<WaveProps, 'store'>>): ReactElement {
   return (
-    <ReadoutGrid
-      store={props.store}
-      getReadouts={(state) => getReadouts(state, props.translate).filter(({ name }) => name !== 'waveSpeed')}
-    />
+    <ChipRow>
+      <ParameterToggle store={store} name="showsElectricField" />
+      <ParameterToggle store={store} name="showsMagneticField" />
+      <ParameterToggle store={store} name="showsPoyntingVector" />
+      {children}
+    </ChipRow>
+  );
+}
+
+/** The formula above these tiles already gives the speed. */
+export function WavePresentationPanel({ store, translate }: WaveProps): ReactElement {
+  return (
+    <>
+      <ReadoutGrid
+        store={store}
+        getReadouts={(state) => getReadouts(state, translate).filter(({ name }) => name !== 'waveSpeed')}
+      />
+      <LayerToggles store={store} />
+    </>
   );
 }
 
@@ -58,14 +72,11 @@ export function WavePanel(props: WaveProps): ReactElement {
   return (
     <>
       <SliderCard store={store} />
-      <ChipRow>
-        <ParameterToggle store={store} name="showsElectricField" />
-        <ParameterToggle store={store} name="showsMagneticField" />
-        <ParameterToggle store={store} name="showsPoyntingVector" />
+      <LayerToggles store={store}>
         <ParameterToggle store={store} name="isVacuum" icon={Link} />
-      </ChipRow>
+      </LayerToggles>
       <CouplingCaption {...props} />
-      <ReadoutGrid store={props.store} getReadouts={(state) => getReadouts(state, props.translate)} />
+      <ReadoutGrid store={store} getReadouts={(state) => getReadouts(state, props.translate)} />
     </>
   );
 }
