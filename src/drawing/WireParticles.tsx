@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../types/palette';
 import { computeStreakLength, PARTICLE_SPACING, ParticleFlow } from './particleFlow';
-import { createDotPath, createPolylinePath } from './paths';
+import { createDotPath, formatPoint } from './paths';
 import { getRoutePoint, type WireRoute } from './wireRoute';
 
 interface WireParticlesProps {
@@ -15,7 +15,7 @@ interface WireParticlesProps {
   readonly color?: ColorName;
 }
 
-/** Evenly spaced current particles, as three nodes for any number of routes. */
+/** Evenly spaced current particles, as at most three nodes for any number of routes. */
 export function WireParticles({
   routes,
   travel,
@@ -34,11 +34,9 @@ export function WireParticles({
       const head = getRoutePoint(route, distance);
       dots += createDotPath(head);
       if (tailOffset !== 0) {
-        streaks += createPolylinePath([
-          head,
-          getRoutePoint(route, distance + tailOffset / 2),
-          getRoutePoint(route, distance + tailOffset),
-        ]);
+        const middle = formatPoint(getRoutePoint(route, distance + tailOffset / 2));
+        const tail = formatPoint(getRoutePoint(route, distance + tailOffset));
+        streaks += `M${formatPoint(head)}L${middle}L${tail}`;
       }
     }
   }
@@ -48,7 +46,9 @@ export function WireParticles({
   return (
     <>
       <Path d={dots} {...strokeProps} strokeWidth={13} strokeOpacity={isDark ? 0.2 : 0.16} />
-      <Path d={streaks} {...strokeProps} fill="none" strokeWidth={4} strokeOpacity={0.75} />
+      {streaks !== '' && (
+        <Path d={streaks} {...strokeProps} fill="none" strokeWidth={4} strokeOpacity={0.75} />
+      )}
       <Path d={dots} {...strokeProps} strokeWidth={6.5} testID="wire-particles" />
     </>
   );

@@ -1,9 +1,11 @@
 import { measureAngle, measureDistance, offsetAlongAngle } from '../physics/vectors';
 import type { Point } from '../types/geometry';
 
+const { round } = Math;
+
 /** Rounds to a tenth of a unit for path text. A non-finite coordinate would throw in the native path parser. */
 export function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 10) / 10;
+  return round(coordinate * 10) / 10;
 }
 
 export function formatPoint({ x, y }: Point): string {

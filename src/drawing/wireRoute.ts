@@ -1,4 +1,5 @@
-import { createIndices, interpolateLinearly } from '../physics/scalars';
+import { createIndices } from '../physics/scalars';
+import { measureDistance } from '../physics/vectors';
 import type { Point } from '../types/geometry';
 import { createPolylinePath } from './paths';
 
@@ -13,15 +14,8 @@ export interface WireRoute {
   readonly path: string;
 }
 
-function measureDistance(start: Point, end: Point): number {
-  return Math.hypot(end.x - start.x, end.y - start.y);
-}
-
 function interpolatePoints(start: Point, end: Point, fraction: number): Point {
-  return {
-    x: interpolateLinearly(start.x, end.x, fraction),
-    y: interpolateLinearly(start.y, end.y, fraction),
-  };
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 /** Replaces a corner with samples of a quadratic curve that has the corner as its control point. */

@@ -1,8 +1,9 @@
+import { compareShallow } from 'mobx';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 import { usePalette } from '../../theme/theme';
-import type { Point, Size } from '../../types/geometry';
+import type { Size } from '../../types/geometry';
 import { estimateTextWidth } from '../estimateTextWidth';
 import type { AxisTick } from './axes';
 import { type Plot, projectX, projectY } from './plot';
@@ -27,20 +28,47 @@ function selectFittingTicks(plot: Plot): AxisTick[] {
   });
 }
 
-interface TickLabelProps extends Point {
-  readonly text: string;
-  readonly anchor: 'middle' | 'end';
-  readonly fontSize: number;
+interface PlotProps {
+  readonly plot: Plot;
 }
 
-/** A change of one axis renders only the labels that differ. */
-const TickLabel = memo(function TickLabel({ x, y, text, anchor, fontSize }: TickLabelProps): ReactElement {
-  return (
-    <Text x={x} y={y} textAnchor={anchor} fontSize={fontSize} fill={usePalette().onSurfaceVariant}>
-      {text}
+/** `Graph` creates new plots and axes on every render. A graph's axis with the same limits has the same ticks. */
+function createPlotComparer(axisName: 'xAxis' | 'yAxis'): (previous: PlotProps, next: PlotProps) => boolean {
+  return ({ plot: previous }, { plot: next }) =>
+    previous[axisName].minimum === next[axisName].minimum &&
+    previous[axisName].maximum === next[axisName].maximum &&
+    previous.fontSize === next.fontSize &&
+    compareShallow(previous.bounds, next.bounds);
+}
+
+const VerticalLabels = memo(function VerticalLabels({ plot }: PlotProps): ReactElement[] {
+  const { bounds, fontSize } = plot;
+  const textProps = { x: bounds.x - LABEL_GAP, fontSize, fill: usePalette().onSurfaceVariant };
+  return plot.yAxis.ticks.map(({ value, label }, index) => (
+    <Text key={index} y={projectY(plot, value) + 0.35 * fontSize} textAnchor="end" {...textProps}>
+      {label}
     </Text>
-  );
-});
+  ));
+}, createPlotComparer('yAxis'));
+
+const HorizontalLabels = memo(function HorizontalLabels({ plot }: PlotProps): ReactElement[] {
+  const { bounds, fontSize } = plot;
+  const textProps = {
+    y: bounds.y + bounds.height + LABEL_GAP + fontSize,
+    fontSize,
+    fill: usePalette().onSurfaceVariant,
+  };
+  return selectFittingTicks(plot).map(({ value, label }, index) => (
+    <Text
+      key={index}
+      x={projectX(plot, value)}
+      textAnchor={isAtRightEdge(plot, value) ? 'end' : 'middle'}
+      {...textProps}
+    >
+      {label}
+    </Text>
+  ));
+}, createPlotComparer('xAxis'));
 
 interface AxisLabelsProps {
   readonly plots: readonly Plot[];
@@ -49,33 +77,12 @@ interface AxisLabelsProps {
 
 /** The tick labels of every pane's vertical axis, and of the shared horizontal axis. */
 export function AxisLabels({ plots, size }: AxisLabelsProps): ReactElement {
-  const lastPlot = plots[plots.length - 1];
-  const { bounds, fontSize } = lastPlot;
-  const baselineY = bounds.y + bounds.height + LABEL_GAP + fontSize;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
-      {plots.map((plot) =>
-        plot.yAxis.ticks.map(({ value, label }, index) => (
-          <TickLabel
-            key={index}
-            x={bounds.x - LABEL_GAP}
-            y={projectY(plot, value) + 0.35 * fontSize}
-            text={label}
-            anchor="end"
-            fontSize={fontSize}
-          />
-        )),
-      )}
-      {selectFittingTicks(lastPlot).map(({ value, label }, index) => (
-        <TickLabel
-          key={index}
-          x={projectX(lastPlot, value)}
-          y={baselineY}
-          text={label}
-          anchor={isAtRightEdge(lastPlot, value) ? 'end' : 'middle'}
-          fontSize={fontSize}
-        />
+      {plots.map((plot, index) => (
+        <VerticalLabels key={index} plot={plot} />
       ))}
+      <HorizontalLabels plot={plots[plots.length - 1]} />
     </Svg>
   );
 }

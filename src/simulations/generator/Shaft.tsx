@@ -26,6 +26,22 @@ function createWallPath({ radius, topY, bottomY }: Cylinder, wall: keyof typeof 
   return `${createPolylinePath([...projectArc(start, end, radius, topY), ...projectArc(end, start, radius, bottomY)])}Z`;
 }
 
+const MetalGradient = memo(function MetalGradient({
+  id,
+  shadow,
+  highlight,
+}: MetalColors & { readonly id: string }): ReactElement {
+  return (
+    <Defs>
+      <LinearGradient id={id} x1={0} y1={0} x2={1} y2={0}>
+        <Stop offset={0} stopColor={shadow} />
+        <Stop offset={0.35} stopColor={highlight} />
+        <Stop offset={1} stopColor={shadow} />
+      </LinearGradient>
+    </Defs>
+  );
+});
+
 /** Fills `path` with the sheen of an upright metal cylinder. */
 function MetalSurface({
   path,
@@ -37,13 +53,7 @@ function MetalSurface({
   const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0}>
-          <Stop offset={0} stopColor={colors.shadow} />
-          <Stop offset={0.35} stopColor={colors.highlight} />
-          <Stop offset={1} stopColor={colors.shadow} />
-        </LinearGradient>
-      </Defs>
+      <MetalGradient id={gradientId} {...colors} />
       <Path d={path} fill={`url(#${gradientId})`} />
     </>
   );
