@@ -6,6 +6,9 @@ import { HallChoices } from './HallChoices';
 import { computeDriftVelocity, computeHallCoefficient, computeHallField, computeHallVoltage } from './model';
 import type { HallProps, HallState } from './types';
 
+/** The quantities of the force balance, which the formula and the voltmeter do not show. */
+const PRESENTED_READOUT_NAMES = ['driftVelocity', 'hallField'];
+
 function getReadouts({ parameters }: HallState, translate: HallProps['translate']): Readout[] {
   return [
     {
@@ -33,22 +36,16 @@ function getReadouts({ parameters }: HallState, translate: HallProps['translate'
   ];
 }
 
-function HallReadouts({ store, translate }: HallProps): ReactElement {
-  return (
-    <ReadoutGrid
-      store={store}
-      getReadouts={(state) => getReadouts(state, translate)}
-      maximumColumnCount={2}
-    />
-  );
-}
-
 export function HallPanel(props: HallProps): ReactElement {
   return (
     <>
       <HallChoices {...props} />
       <SliderCard store={props.store} />
-      <HallReadouts {...props} />
+      <ReadoutGrid
+        store={props.store}
+        getReadouts={(state) => getReadouts(state, props.translate)}
+        maximumColumnCount={2}
+      />
     </>
   );
 }
@@ -57,7 +54,12 @@ export function HallPresentationPanel(props: HallProps): ReactElement {
   return (
     <>
       <HallChoices {...props} />
-      <HallReadouts {...props} />
+      <ReadoutGrid
+        store={props.store}
+        getReadouts={(state) =>
+          getReadouts(state, props.translate).filter(({ name }) => PRESENTED_READOUT_NAMES.includes(name))
+        }
+      />
     </>
   );
 }
