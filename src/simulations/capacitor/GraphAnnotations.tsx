@@ -138,11 +138,13 @@ export const PaneValues = observer(function PaneValues({
     <>
       {labels.map(({ text, isCurveHigh }, index) => {
         const { bounds, fontSize } = plots[index];
+        // In a short pane, the label moves to the edge to keep clear of the curve.
+        const gap = bounds.height < 2 * fontSize ? 0 : LABEL_GAP;
         return (
           <Text
             key={index}
             x={bounds.x + bounds.width - 2 * LABEL_GAP}
-            y={isCurveHigh ? getPlotBottom(plots[index]) - LABEL_GAP : bounds.y + LABEL_GAP + 0.75 * fontSize}
+            y={isCurveHigh ? getPlotBottom(plots[index]) - gap : bounds.y + gap + 0.75 * fontSize}
             textAnchor="end"
             fontSize={fontSize + 1}
             fontWeight="700"
